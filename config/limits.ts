@@ -1,0 +1,38 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const DEFAULT_PORT = 8787;
+export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** YouTube's developer policies allow its data to be kept this long, on any machine. */
+export const RETENTION_MS = 30 * DAY_MS;
+
+/** How long the backend answers from its cache before it asks YouTube again. */
+export const BACKEND_LIFETIME_MS = {
+    video: HOUR_MS,
+    channel: HOUR_MS,
+    chart: 30 * MINUTE_MS,
+    search: DAY_MS,
+    notFound: 5 * MINUTE_MS,
+} as const;
+
+export const MAX_PASTE_LENGTH = 5000;
+export const MAX_VIEWS = 100_000_000_000;
+export const MAX_RPM = 1000;
+export const MAX_LABEL_LENGTH = 100;
+export const TAG_CHARACTER_LIMIT = 500;
+
+export const CHART_SIZE = 50;
+export const SHORT_VIDEO_SECONDS = 180;
+
+export const TERM_LENGTH = { min: 2, max: 100 } as const;
+export const MAX_SUGGESTIONS = 20;
+export const RANKING_SIZE = 10;
+
+export const KEYWORD_LENGTH = { min: 1, max: 60 } as const;
+export const HASHTAG_SET_SIZE = 50;
+/** The most hashtags the backend keeps for one keyword, and so the longest `exclude` list. */
+export const HASHTAG_POOL_SIZE = 300;
+export const MAX_HASHTAG_LENGTH = 100;

@@ -1,0 +1,31 @@
+const untranspiled =
+    '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@gorhom|nativewind';
+
+const common = {
+    moduleNameMapper: { '\\.css$': '<rootDir>/testing/noStyles.js', '^@/(.*)$': '<rootDir>/$1' },
+    modulePathIgnorePatterns: ['<rootDir>/dist/'],
+};
+
+const phone = (platform) => ({
+    ...common,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{app,components,hooks}/**/*.test.tsx', '<rootDir>/lib/{services,stores}/**/*.test.ts'],
+    setupFiles: ['<rootDir>/testing/phoneSetup.js'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    transformIgnorePatterns: [
+        `/node_modules/(?!(${untranspiled}))`,
+        '/node_modules/react-native-reanimated/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+    ],
+});
+
+const node = {
+    ...common,
+    displayName: 'node',
+    testEnvironment: 'node',
+    testMatch: ['<rootDir>/{server,data,config,lib/utils}/**/*.test.ts'],
+    testPathIgnorePatterns: ['\\.redis\\.test\\.ts$'],
+};
+
+module.exports = { projects: [node, phone('ios'), phone('android')], testTimeout: 60000 };

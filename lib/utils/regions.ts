@@ -1,0 +1,30 @@
+import { REGION_ALIASES, REGIONS, type Region } from '@/data/regions';
+import { cleanPasted, foldCase, narrowWidth } from '@/lib/utils/text';
+
+const NAME_BY_CODE = new Map(REGIONS.map(({ code, name }) => [code, name]));
+const FLAG_LETTER_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
+
+export const hasChart = (code: string): boolean => NAME_BY_CODE.has(code);
+
+export const regionName = (code: string): string => NAME_BY_CODE.get(code) ?? code;
+
+export const regionFlag = (code: string): string =>
+    String.fromCodePoint(...[...code].map((letter) => letter.charCodeAt(0) + FLAG_LETTER_OFFSET));
+
+const plain = (text: string): string =>
+    foldCase(narrowWidth(cleanPasted(text)))
+        .normalize('NFD')
+        .replace(/[\p{M}.]/gu, '')
+        .replace(/\s+/g, ' ');
+
+/** Regions that match by code, then by the start of a word in their names, then anywhere in the name. */
+export function searchRegions(query: string): Region[] {
+    const wanted = plain(query);
+    const byCode = REGIONS.filter(({ code }) => plain(code) === wanted);
+    const byAlias = REGIONS.filter(({ code }) => ` ${plain(REGION_ALIASES[code] ?? '')} `.includes(` ${wanted} `));
+    const byWord = REGIONS.filter(({ code, name }) =>
+        ` ${plain(`${name} ${REGION_ALIASES[code] ?? ''}`)}`.includes(` ${wanted}`),
+    );
+    const anywhere = REGIONS.filter(({ name }) => plain(name).includes(wanted));
+    return wanted ? [...new Set([...byCode, ...byAlias, ...byWord, ...anywhere])] : [...REGIONS];
+}

@@ -1,0 +1,46 @@
+import { TAG_CHARACTER_LIMIT } from '@/config/limits';
+import { countCharacters, foldCase } from '@/lib/utils/text';
+
+interface Tagged {
+    channelId: string;
+    tags: readonly string[];
+}
+
+export interface TagCount<Video> {
+    /** The tag with its case folded, which is what counts as the same tag. */
+    key: string;
+    /** The spelling of the best-ranked video that uses it. */
+    tag: string;
+    videos: Video[];
+    channelCount: number;
+}
+
+/** Every tag with the videos that use it: most videos first, then most channels, then first seen. */
+export function countTags<Video extends Tagged>(videos: readonly Video[]): TagCount<Video>[] {
+    const uses = new Map<string, { tag: string; videos: Set<Video>; channels: Set<string> }>();
+    for (const video of videos) {
+        for (const tag of video.tags) {
+            const key = foldCase(tag.trim());
+            if (!key) continue;
+            const use = uses.get(key) ?? { tag, videos: new Set<Video>(), channels: new Set<string>() };
+            use.videos.add(video);
+            use.channels.add(video.channelId);
+            uses.set(key, use);
+        }
+    }
+    return [...uses]
+        .map(([key, use]) => ({ key, tag: use.tag, videos: [...use.videos], channelCount: use.channels.size }))
+        .sort((a, b) => b.videos.length - a.videos.length || b.channelCount - a.channelCount);
+}
+
+/** YouTube counts the commas between tags, and the quotes that it puts around a tag with a space. */
+export const tagCharacters = (tags: readonly string[]): number =>
+    countCharacters(tags.map((tag) => (tag.includes(' ') ? `"${tag}"` : tag)).join(','));
+
+/** The longest run of leading tags that YouTube would accept on one video. */
+export function leadingTagsThatFit(tags: readonly string[]): string[] {
+    const firstOver = tags.findIndex((_, index) => tagCharacters(tags.slice(0, index + 1)) > TAG_CHARACTER_LIMIT);
+    return tags.slice(0, firstOver < 0 ? undefined : firstOver);
+}
+
+export const joinTags = (tags: readonly string[]): string => tags.join(', ');

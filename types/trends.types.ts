@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { countSchema, fetchedRecordSchema, imageUrlSchema } from '@/types/record.types';
+import { videoFactsSchema } from '@/types/video.types';
+
+export const trendItemSchema = z.object({
+    rank: z.int().positive(),
+    ...videoFactsSchema.shape,
+    thumbUrl: imageUrlSchema.optional(),
+    categoryId: z.string().optional(),
+    durationSeconds: countSchema,
+    live: z.boolean(),
+});
+
+export const chartSchema = z.object({
+    region: z.string(),
+    /** A YouTube category ID, or null for the overall chart. */
+    category: z.string().nullable(),
+    items: z.array(trendItemSchema),
+    ...fetchedRecordSchema.shape,
+});
+
+export const trackedChartSchema = z.object({
+    ...chartSchema.shape,
+    /** The last ranking seen on this device that differed from this one. */
+    previous: z.object({ fetchedAt: fetchedRecordSchema.shape.fetchedAt, videoIds: z.array(z.string()) }).optional(),
+});
+
+export type TrendItem = z.infer<typeof trendItemSchema>;
+export type Chart = z.infer<typeof chartSchema>;
+export type TrackedChart = z.infer<typeof trackedChartSchema>;
