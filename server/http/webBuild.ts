@@ -1,0 +1,19 @@
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { relative, sep } from 'node:path';
+
+// Expo puts a hash of the content in the name of every file under these.
+const HASHED_FOLDERS = [`_expo${sep}static${sep}`, `assets${sep}`];
+
+export function serveWebBuild(app: FastifyInstance, root: string): void {
+    app.register(fastifyStatic, {
+        root,
+        preCompressed: true,
+        cacheControl: false,
+        setHeaders(response, path) {
+            const hashed = HASHED_FOLDERS.some((folder) => relative(root, path).startsWith(folder));
+            response.setHeader('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+            response.setHeader('vary', 'Accept-Encoding');
+        },
+    });
+}

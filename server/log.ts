@@ -1,0 +1,19 @@
+import { LRUCache } from 'lru-cache';
+
+import { MINUTE_MS } from '@/config/limits';
+
+export type Log = (line: string) => void;
+
+const QUIET_MS = 10 * MINUTE_MS;
+
+export const logToConsole: Log = (line) => console.error(`${new Date().toISOString()} ${line}`);
+
+/** A lasting fault fails every request, and the operator needs to read about it only now and then. */
+export function withoutRepeats(log: Log): Log {
+    const recent = new LRUCache<string, true>({ max: 100, ttl: QUIET_MS });
+    return (line) => {
+        if (recent.has(line)) return;
+        recent.set(line, true);
+        log(line);
+    };
+}

@@ -1,0 +1,40 @@
+import { MINUTE_MS } from '@/config/limits';
+import { failedWith } from '@/server/failure';
+import { nextReset, spentForToday } from '@/server/quota/quotaDay';
+
+export const PROBE_INTERVAL_MS = 15 * MINUTE_MS;
+
+/** Leaves one of YouTube's daily budgets alone once it has refused, bar a probe in case the quota was raised. */
+export interface Breaker {
+    /** Throws where `guard` would refuse. */
+    check(): void;
+    guard<T>(call: () => Promise<T>): Promise<T>;
+}
+
+export function createBreaker(): Breaker {
+    let refusedDay: number | undefined;
+    let lastTryAt = 0;
+
+    function check(): void {
+        const resting = Math.abs(Date.now() - lastTryAt) < PROBE_INTERVAL_MS;
+        if (refusedDay === nextReset() && resting) throw spentForToday('quota_spent');
+    }
+
+    async function guard<T>(call: () => Promise<T>): Promise<T> {
+        check();
+        const day = nextReset();
+        const probing = refusedDay === day;
+        lastTryAt = Date.now();
+        try {
+            const result = await call();
+            // A call that set out before the refusal proves nothing by succeeding after it.
+            if (probing) refusedDay = undefined;
+            return result;
+        } catch (error) {
+            if (failedWith(error, 'quota_spent')) refusedDay = day;
+            throw error;
+        }
+    }
+
+    return { check, guard };
+}

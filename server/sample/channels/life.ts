@@ -1,0 +1,100 @@
+import type { ChannelSeed } from '@/server/sample/channels/seed.types';
+
+export const LIFE_CHANNELS: ChannelSeed[] = [
+    {
+        title: 'Circuit Garden',
+        handle: '@circuitgarden',
+        about: 'Honest reviews, after a month of real use.',
+        categoryId: '28',
+        subscribers: 2650000,
+        regions: 'US GB CA DE IN',
+        boilerplate: 'circuit garden, tech',
+        videos: [
+            [
+                'The $200 Phone That Embarrassed a Flagship',
+                '12:27',
+                3590841,
+                'smartphone, review, camera test, budget tech',
+            ],
+            ['I Built a Silent PC Inside a Bookshelf', '18:50', 1422675, 'pc build, diy, desk setup, gaming'],
+            ['How Noise Cancelling Works', '2:44', 986302, 'explained, headphones, science, shorts'],
+        ],
+    },
+    {
+        title: 'Far Post',
+        handle: '@farpost',
+        about: 'Football tactics and the week’s best goals.',
+        categoryId: '17',
+        subscribers: 1930000,
+        regions: 'GB DE IN CA',
+        boilerplate: 'far post, football',
+        videos: [
+            ['The 10 Best Goals of the Weekend', '8:36', 4127590, 'highlights, top 10, goals, soccer'],
+            ['Why Everyone Is Playing a Back Three', '14:11', 815447, 'tactics, explained, soccer, analysis'],
+        ],
+    },
+    {
+        title: 'Full Court Notes',
+        handle: '@fullcourtnotes',
+        about: 'Basketball, one possession at a time.',
+        categoryId: '17',
+        subscribers: 744000,
+        regions: 'US CA JP',
+        boilerplate: 'full court notes, basketball',
+        videos: [
+            ['The Wildest Final Minute of the Season', '2:58', 2871604, 'highlights, buzzer beater, clutch, shorts'],
+            ['One Play That No Defense Can Stop', '10:23', 639815, 'tactics, analysis, explained'],
+        ],
+    },
+    {
+        title: 'Biscuit the Beagle',
+        handle: '@biscuitthebeagle',
+        about: 'One beagle, no manners.',
+        categoryId: '15',
+        subscribers: 3050000,
+        regions: 'US GB CA JP DE IN',
+        boilerplate: 'biscuit the beagle, dogs',
+        videos: [
+            ['Beagle Meets the New Kitten', '0:48', 12750931, 'cute animals, kitten, funny, shorts'],
+            ['A Day at the Beach, from a Dog’s Collar', '7:15', 1348226, 'cute animals, vlog, beach, pov'],
+        ],
+    },
+    {
+        title: 'Rust & Revs',
+        handle: '@rustandrevs',
+        about: 'Old cars, brought back on a budget.',
+        categoryId: '2',
+        subscribers: 892000,
+        regions: 'US GB CA DE',
+        boilerplate: 'rust and revs, cars',
+        videos: [
+            ['Will It Run After 30 Years in a Barn?', '41:39', 2209587, 'barn find, restoration, classic cars, diy'],
+        ],
+    },
+    {
+        title: 'Werkstatt Nord',
+        handle: '@werkstattnord',
+        about: 'Selber bauen, reparieren und dabei etwas lernen.',
+        categoryId: '26',
+        subscribers: 486000,
+        regions: 'DE',
+        boilerplate: 'werkstatt nord, diy',
+        videos: [
+            ['Ein Esstisch aus einem einzigen Baum', '23:17', 734902, 'holz, selber bauen, möbel, timelapse'],
+            ['5 Werkzeuge, die jeder braucht', '2:41', 1106358, 'werkzeug, heimwerken, tipps, shorts'],
+        ],
+    },
+    {
+        title: 'Monsoon Tiffin',
+        handle: '@monsoontiffin',
+        about: 'घर का खाना, आसान तरीके से।',
+        categoryId: '26',
+        subscribers: 6340000,
+        regions: 'IN GB',
+        boilerplate: 'monsoon tiffin, easy recipes',
+        videos: [
+            ['ढाबे जैसी दाल मखनी घर पर', '10:52', 7482113, 'dal makhani, indian food, dinner, street food'],
+            ['Crispy Masala Dosa in 60 Seconds', '0:59', 15206740, 'dosa, breakfast, indian food, street food, shorts'],
+        ],
+    },
+];
