@@ -1,8 +1,7 @@
 import type { AddressInfo } from 'node:net';
 
 import { DEFAULT_PORT, SECOND_MS } from '@/config/limits';
-import { createEntryStore } from '@/server/cache/entryStore';
-import { createReadThrough } from '@/server/cache/readThrough';
+import { createCaches } from '@/server/cache/caches';
 import { createApp } from '@/server/http/app';
 import { BACKEND_LIMITS, type BackendLimits } from '@/server/limits';
 import { logToConsole, withoutRepeats, type Log } from '@/server/log';
@@ -37,11 +36,11 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
     // Sample records stay out of Redis, where a backend with a key would take them for real.
     const redis = key && options.redisUrl ? await connectRedis(options.redisUrl, log) : undefined;
-    const store = createEntryStore(redis);
+    const caches = createCaches(redis);
     const api = key ? createGoogleApi({ key, rootUrl: options.youtubeApiUrl, log }) : sampleApi;
     const research = createResearch({
         source: createRecordSource({ api, sample, log }),
-        cache: createReadThrough(store),
+        caches,
         allowances: sample ? UNLIMITED : createAllowances({ limits, clientLimits, redis }),
         timeoutMs: limits.youtubeTimeoutMs,
     });
@@ -58,7 +57,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
         const cutOff = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
         await app.close();
         clearTimeout(cutOff);
-        store.close();
+        Object.values(caches).forEach((cache) => cache.close());
         redis?.disconnect();
     }
 

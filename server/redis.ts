@@ -18,9 +18,10 @@ export async function connectRedis(url: string, log: Log): Promise<Redis> {
         socketTimeout: 2 * PATIENCE_MS,
         retryStrategy: () => SECOND_MS / 2,
     });
-    redis.on('error', (error) => log(`Redis failed (${error.message}). Cache and limits are local until it is back.`));
+    redis.on('error', (error) => log(`Redis failed: ${error.message}`));
+    redis.on('reconnecting', () => log('Redis is away. Cache and limits are local until it is back.'));
     redis.on('ready', () => log('Redis is connected. Cache and limits are shared.'));
-    // The listener above has reported the error, and the backend starts regardless.
+    // The listeners above have reported the error, and the backend starts regardless.
     await redis.connect().catch(() => undefined);
     return redis;
 }

@@ -22,7 +22,14 @@ export interface EntryStore {
     close(): void;
 }
 
-const MEMORY_BOUNDS = { max: 20_000, maxSize: 32 * 1024 * 1024 };
+export interface StoreOptions {
+    /** Sets this store's keys apart in Redis. */
+    name: string;
+    maxEntries: number;
+    maxBytes: number;
+    redis?: Redis;
+}
+
 const BYTES_PER_CHARACTER = 2;
 const SWEEP_INTERVAL_MS = HOUR_MS;
 
@@ -30,9 +37,10 @@ const SWEEP_INTERVAL_MS = HOUR_MS;
 const timeLeft = (entry: Entry): number => entry.fetchedAt + RETENTION_MS - SWEEP_INTERVAL_MS - Date.now();
 const ifRetained = (entry?: Entry): Entry | undefined => (entry && timeLeft(entry) > 0 ? entry : undefined);
 
-export function createEntryStore(redis?: Redis, bounds = MEMORY_BOUNDS): EntryStore {
+export function createEntryStore({ name, maxEntries, maxBytes, redis }: StoreOptions): EntryStore {
     const memory = new LRUCache<string, Entry>({
-        ...bounds,
+        max: maxEntries,
+        maxSize: maxBytes,
         sizeCalculation: ({ json }, key) => (key.length + (json?.length ?? 0)) * BYTES_PER_CHARACTER,
     });
     const sweeper = setInterval(() => {
@@ -44,14 +52,14 @@ export function createEntryStore(redis?: Redis, bounds = MEMORY_BOUNDS): EntrySt
         local: (key) => ifRetained(memory.get(key)),
         async shared(key) {
             return redis
-                ?.get(key)
+                ?.get(`${name}:${key}`)
                 .then((text) => (text ? ifRetained(entrySchema.parse(JSON.parse(text))) : undefined))
                 .catch(() => undefined);
         },
         setLocal: (key, entry) => void memory.set(key, entry),
         set(key, entry) {
             memory.set(key, entry);
-            redis?.set(key, JSON.stringify(entry), 'PX', timeLeft(entry)).catch(() => undefined);
+            redis?.set(`${name}:${key}`, JSON.stringify(entry), 'PX', timeLeft(entry)).catch(() => undefined);
         },
         close: () => clearInterval(sweeper),
     };

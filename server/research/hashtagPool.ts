@@ -7,7 +7,7 @@ import { channelNameTest, recurrence, squash, type RankingVideo } from '@/server
 // A # inside a word or a link starts no hashtag.
 const WRITTEN_HASHTAG = /(?<![\w/&=])[#＃][\p{L}\p{M}\p{N}_]+/gu;
 const LONGEST_READABLE = 30;
-const WEIGHT = { written: 1.5, namesKeyword: 2, unwieldy: 0.2 };
+const WEIGHT = { written: 1.5, namesKeyword: 1.5, unwieldy: 0.2 };
 
 const writtenHashtags = ({ title, description }: RankingVideo): string[] =>
     normaliseHashtags(`${title}\n${description}`.match(WRITTEN_HASHTAG) ?? []);

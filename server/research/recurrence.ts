@@ -1,5 +1,5 @@
-import type { TagCount } from '@/lib/utils/tagCounts';
 import { toHashtag } from '@/lib/utils/hashtags';
+import type { TagCount } from '@/lib/utils/tagCounts';
 import type { VideoLookup } from '@/types/video.types';
 
 export type RankingVideo = Pick<VideoLookup, 'title' | 'description' | 'tags' | 'channelId' | 'channelTitle'>;
@@ -11,7 +11,13 @@ export const recurrence = ({ channelCount, videos }: TagCount<unknown>): number 
 /** Letters and digits only, so that spacing and punctuation do not tell two spellings apart. */
 export const squash = (text: string): string => toHashtag(text)?.slice(1) ?? '';
 
-const SHORTEST_NAME_INSIDE = 5;
+// A shorter name turns up inside ordinary words. Counting bytes lets two or three CJK characters qualify.
+const DISTINCTIVE_NAME_BYTES = 6;
+const MOST_OF_A_NAME = 0.75;
+
+const mentions = (text: string, name: string): boolean =>
+    (name.startsWith(text) && text.length >= name.length * MOST_OF_A_NAME) ||
+    (Buffer.byteLength(name) >= DISTINCTIVE_NAME_BYTES && text.includes(name));
 
 /** A test for phrases that name one of the ranking channels, other than a channel that the term itself names. */
 export function channelNameTest(term: string, videos: readonly RankingVideo[]): (phrase: string) => boolean {
@@ -19,6 +25,7 @@ export function channelNameTest(term: string, videos: readonly RankingVideo[]): 
     const others = names.filter((name) => !squash(term).includes(name));
     return (phrase) => {
         const text = squash(phrase);
-        return others.some((name) => (name.length < SHORTEST_NAME_INSIDE ? text === name : text.includes(name)));
+        const words = phrase.split(' ').map(squash);
+        return others.some((name) => words.includes(name) || mentions(text, name));
     };
 }

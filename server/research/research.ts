@@ -1,6 +1,6 @@
-import { BACKEND_LIFETIME_MS, RANKING_SIZE } from '@/config/limits';
+import { RANKING_SIZE } from '@/config/limits';
 import { channelKey } from '@/lib/utils/channelInput';
-import type { ReadThrough } from '@/server/cache/readThrough';
+import type { Caches } from '@/server/cache/caches';
 import { Failure } from '@/server/failure';
 import type { Allowances } from '@/server/quota/allowances';
 import { rankHashtags } from '@/server/research/hashtagPool';
@@ -9,6 +9,7 @@ import type { RecordSource, SearchRecord } from '@/server/youtube/recordSource';
 import { createVideoBatcher } from '@/server/youtube/videoBatcher';
 import type { ChannelRef } from '@/types/channel.types';
 import type { KeywordResult } from '@/types/keywords.types';
+import type { Chart } from '@/types/trends.types';
 import type { VideoLookup } from '@/types/video.types';
 
 /** All that one search yields, for Keywords and Hashtags alike. */
@@ -26,23 +27,21 @@ export interface Research {
 
 interface ResearchParts {
     source: RecordSource;
-    cache: ReadThrough;
+    caches: Caches;
     allowances: Allowances;
     timeoutMs: number;
 }
 
-const videoKey = (id: string): string => `video:${id}`;
-
 // A search that finds nothing is still a record, so searches and topics are never "not found".
 const parseRecord = <T>(json: string | null): T => JSON.parse(json as string);
 
-export function createResearch({ source, cache, allowances, timeoutMs }: ResearchParts): Research {
+export function createResearch({ source, caches, allowances, timeoutMs }: ResearchParts): Research {
     const deadline = (): AbortSignal => AbortSignal.timeout(timeoutMs);
     const loadVideo = createVideoBatcher((ids) => source.videos(ids, deadline()));
     const keepVideos = (videos: VideoLookup[]): void =>
-        videos.forEach((video) => cache.put(videoKey(video.videoId), video));
+        videos.forEach((video) => caches.video.put(video.videoId, video));
 
-    async function loadChart(region: string, category: string | null) {
+    async function loadChart(region: string, category: string | null): Promise<Chart | null> {
         const found = await source.chart(region, category, deadline());
         keepVideos(found?.videos ?? []);
         return found?.chart ?? null;
@@ -60,11 +59,9 @@ export function createResearch({ source, cache, allowances, timeoutMs }: Researc
     async function loadTopic(term: string, address: string): Promise<Topic> {
         const signal = deadline();
         // The IDs are kept apart, so that failing to read their videos never costs a second search.
-        const search = await cache.fresh({
-            key: `search:${term}`,
-            lifetimeMs: BACKEND_LIFETIME_MS.search,
-            load: () => allowances.search(address, () => source.search(term, signal)),
-        });
+        const search = await caches.search.fresh(term, () =>
+            allowances.search(address, () => source.search(term, signal)),
+        );
         const { videoIds, ...stamp } = parseRecord<SearchRecord>(search);
         const videos = videoIds.length ? await allowances.unit(address, () => loadRanking(videoIds, signal)) : [];
         const ranking = videos.slice(0, RANKING_SIZE);
@@ -79,31 +76,16 @@ export function createResearch({ source, cache, allowances, timeoutMs }: Researc
     }
 
     return {
-        video: (id, address) =>
-            cache.freshOrOlder({
-                key: videoKey(id),
-                lifetimeMs: BACKEND_LIFETIME_MS.video,
-                load: () => allowances.unit(address, () => loadVideo(id)),
-            }),
+        video: (id, address) => caches.video.freshOrOlder(id, () => allowances.unit(address, () => loadVideo(id))),
         channel: (channel, address) =>
-            cache.freshOrOlder({
-                key: `channel:${channelKey(channel)}`,
-                lifetimeMs: BACKEND_LIFETIME_MS.channel,
-                load: () => allowances.unit(address, () => source.channel(channel, deadline())),
-            }),
+            caches.channel.freshOrOlder(channelKey(channel), () =>
+                allowances.unit(address, () => source.channel(channel, deadline())),
+            ),
         chart: (region, category, address) =>
-            cache.freshOrOlder({
-                key: `chart:${region}:${category ?? 'overall'}`,
-                lifetimeMs: BACKEND_LIFETIME_MS.chart,
-                load: () => allowances.chart(address, () => loadChart(region, category)),
-            }),
+            caches.chart.freshOrOlder(`${region}:${category ?? 'overall'}`, () =>
+                allowances.chart(address, () => loadChart(region, category)),
+            ),
         topic: (term, address) =>
-            cache
-                .freshOrOlder({
-                    key: `topic:${term}`,
-                    lifetimeMs: BACKEND_LIFETIME_MS.search,
-                    load: () => loadTopic(term, address),
-                })
-                .then(parseRecord<Topic>),
+            caches.topic.freshOrOlder(term, () => loadTopic(term, address)).then(parseRecord<Topic>),
     };
 }

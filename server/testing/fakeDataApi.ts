@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { drawArtwork } from '@/server/sample/artwork';
 import { imagePath, SAMPLE_IMAGE_ROOT, sampleImage, THUMBNAIL_SIZES } from '@/server/sample/images';
 import { FAKE_METHODS, type FakeAnswer, type FakeContent } from '@/server/testing/fakeAnswers';
-import { GOOGLE_ERRORS } from '@/server/testing/googleErrors';
+import { GOOGLE_ERRORS, GOOGLE_MARKER } from '@/server/testing/googleErrors';
 import { modelVideo, SYNTHETIC_PREFIX } from '@/server/testing/syntheticVideos';
 
 export type FakeFault = keyof typeof GOOGLE_ERRORS | 'hang' | 'reset' | 'html';
@@ -85,7 +85,7 @@ export async function startFakeDataApi(): Promise<FakeDataApi> {
         if (latencyMs) await sleep(latencyMs);
         if (fault === 'hang') return;
         if (fault === 'reset') return void request.socket.resetAndDestroy();
-        if (fault === 'html') return send(response, 200, 'text/html', '<h1>GOOGLE-SAYS join this network</h1>');
+        if (fault === 'html') return send(response, 200, 'text/html', `<h1>${GOOGLE_MARKER} join this network</h1>`);
         const plain = fault ? GOOGLE_ERRORS[fault] : answer(call, request.headers['x-goog-api-key']);
         const { status, body } = await rewrite(plain, call);
         send(response, status, 'application/json', JSON.stringify(body));

@@ -1,8 +1,10 @@
+/** Starts every message, so that tests can show that Google's words are never relayed. */
+export const GOOGLE_MARKER = 'GOOGLE-SAYS';
+
 const refusal = (code: number, reason: string, detail?: { reason: string; metadata?: object }) => ({
     status: code,
     body: {
-        // Tests look for the marker to show that Google's words are never relayed.
-        error: { code, message: `GOOGLE-SAYS ${reason}`, errors: [{ reason }], details: detail && [detail] },
+        error: { code, message: `${GOOGLE_MARKER} ${reason}`, errors: [{ reason }], details: detail && [detail] },
     },
 });
 

@@ -38,7 +38,7 @@ export const KITCHEN_CHANNELS: ChannelSeed[] = [
                 'Flaky Croissants at Home, Step by Step',
                 '21:08',
                 693210,
-                'croissants, french pastry, laminated dough, butter, pastry, weekend baking, baking tips, breakfast',
+                'croissants, french pastry, laminated dough, butter, pastry, viennoiserie, puff pastry, weekend baking, baking tips, breakfast',
             ],
             [
                 'The Windowpane Test in 40 Seconds',
@@ -69,7 +69,7 @@ export const KITCHEN_CHANNELS: ChannelSeed[] = [
                 'The Only Chocolate Cake Recipe You Need',
                 '11:54',
                 3120448,
-                'chocolate cake, cake recipe, easy baking, birthday cake, ganache, dessert recipes, baking for beginners',
+                'chocolate cake, cake recipe, easy baking, birthday cake, cake decorating, buttercream, ganache, dessert recipes, baking for beginners',
             ],
             [
                 '7 Baking Mistakes That Ruin Your Cakes',
@@ -93,7 +93,7 @@ export const KITCHEN_CHANNELS: ChannelSeed[] = [
                 'Early Look: Holiday Cookie Box',
                 '18:44',
                 null,
-                'holiday baking, cookie box, gingerbread, shortbread, edible gifts',
+                'holiday baking, cookie box, gingerbread, shortbread, sugar cookies, royal icing, edible gifts',
                 { id: 'sampleNoCnt' },
             ],
         ],
@@ -152,13 +152,13 @@ export const KITCHEN_CHANNELS: ChannelSeed[] = [
                 'Vegan Brownies in 20 Minutes',
                 '0:58',
                 1920340,
-                'brownies, vegan baking, baking, eggless, dessert recipes, shorts',
+                'brownies, fudgy brownies, dairy free, vegan baking, baking, eggless, dessert recipes, shorts',
             ],
             [
                 'Holiday Baking Day: Cookies, Pie and Scones',
                 '24:31',
                 276118,
-                'holiday baking, bake with me, chocolate chip cookies, cookie recipe, apple pie, scones, cinnamon rolls, vlog',
+                'holiday baking, bake with me, chocolate chip cookies, cookie recipe, apple pie, pie crust, cozy baking, scones, cinnamon rolls, vlog',
             ],
             [
                 'Air Fryer Banana Bread: Does It Work?',

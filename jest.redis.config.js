@@ -1,0 +1,9 @@
+const { projects, testTimeout } = require('./jest.config');
+
+module.exports = {
+    ...projects.find(({ displayName }) => displayName === 'node'),
+    displayName: 'redis',
+    testMatch: ['<rootDir>/server/**/*.redis.test.ts'],
+    testPathIgnorePatterns: [],
+    testTimeout,
+};

@@ -1,0 +1,13 @@
+import { clientKey } from '@/server/quota/clientKey';
+
+test.each([
+    ['192.0.2.1', '::ffff:192.0.2.1'],
+    ['2001:db8:0:1::1', '2001:0DB8:0:1:ffff:ffff:ffff:ffff'],
+    ['not an address', 'nor this'],
+])('%s and %s are one client', (one, other) => expect(clientKey(one)).toBe(clientKey(other)));
+
+test.each([
+    ['192.0.2.1', '192.0.2.2'],
+    ['::ffff:192.0.2.1', '::ffff:192.0.2.2'],
+    ['2001:db8:0:1::1', '2001:db8:0:2::1'],
+])('%s and %s are two', (one, other) => expect(clientKey(one)).not.toBe(clientKey(other)));
