@@ -36,3 +36,21 @@ export const HASHTAG_SET_SIZE = 50;
 /** The most hashtags the backend keeps for one keyword, and so the longest `exclude` list. */
 export const HASHTAG_POOL_SIZE = 300;
 export const MAX_HASHTAG_LENGTH = 100;
+
+const KB = 1000;
+
+/** What the device keeps. Together the budgets leave over 1 MB of Android's 6 MB for estimates. */
+export const DEVICE_CACHE = {
+    video: { maxEntries: 200, maxBytes: 3400 * KB, freshForMs: DAY_MS },
+    chart: { maxEntries: 40, maxBytes: 900 * KB, freshForMs: BACKEND_LIFETIME_MS.chart },
+    search: { maxEntries: 20, maxBytes: 400 * KB, freshForMs: BACKEND_LIFETIME_MS.search },
+    channel: { maxEntries: 30, maxBytes: 100 * KB, freshForMs: BACKEND_LIFETIME_MS.channel },
+} as const;
+
+export const DEFAULT_RPM = '1.5';
+export const UNDO_MS = 5 * SECOND_MS;
+export const RECENT_REGION_COUNT = 4;
+
+export const INTERSTITIAL_GAP_MS = 4 * MINUTE_MS;
+export const LOOKUPS_PER_INTERSTITIAL = 3;
+export const REWARDED_AD_SECONDS = 5;

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { countSchema, fetchedRecordSchema, imageUrlSchema, instantSchema } from '@/types/record.types';
+import {
+    countSchema,
+    fetchedRecordSchema,
+    imageUrlSchema,
+    instantSchema,
+    type FetchedRecord,
+} from '@/types/record.types';
 
 export const thumbnailSchema = z.object({
     key: z.string(),
@@ -30,3 +36,9 @@ export const videoLookupSchema = z.object({
 export type Thumbnail = z.infer<typeof thumbnailSchema>;
 export type VideoFacts = z.infer<typeof videoFactsSchema>;
 export type VideoLookup = z.infer<typeof videoLookupSchema>;
+
+/** What a list row knows of a video: enough for a card until its full record arrives. */
+export type VideoPreview = VideoFacts & FetchedRecord & { thumbUrl?: string };
+
+/** A thumbnail that really loads, with its measured size. */
+export type LoadedThumbnail = Required<Thumbnail>;

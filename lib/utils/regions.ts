@@ -28,3 +28,27 @@ export function searchRegions(query: string): Region[] {
     const anywhere = REGIONS.filter(({ name }) => plain(name).includes(wanted));
     return wanted ? [...new Set([...byCode, ...byAlias, ...byWord, ...anywhere])] : [...REGIONS];
 }
+
+/** A region, or a note between regions. */
+export interface RegionRow {
+    key: string;
+    code?: string;
+    note?: string;
+}
+
+/** What the region sheet lists: the matches of a search, or else the recent regions and then the rest. */
+export function regionRows(query: string, recent: readonly string[], except?: string): RegionRow[] {
+    const rowsOf = (codes: readonly string[]): RegionRow[] =>
+        codes.filter((code) => code !== except).map((code) => ({ key: code, code }));
+    const note = (text: string): RegionRow => ({ key: text, note: text });
+    const codes = searchRegions(query).map(({ code }) => code);
+    const matches = rowsOf(codes);
+    if (!matches.length) return [note('No other region with a chart matches that.')];
+    if (query.trim() || !rowsOf(recent).length) return matches;
+    return [
+        note('Recent'),
+        ...rowsOf(recent),
+        note('More regions'),
+        ...rowsOf(codes.filter((code) => !recent.includes(code))),
+    ];
+}

@@ -22,3 +22,6 @@ function parseWithin(input: string, length: { min: number; max: number }): Parse
 export const parseSearchTerm = (input: string): Parsed<string> => parseWithin(input, TERM_LENGTH);
 
 export const parseHashtagKeyword = (input: string): Parsed<string> => parseWithin(input, KEYWORD_LENGTH);
+
+export const searchUrl = (term: string): string =>
+    `https://www.youtube.com/results?search_query=${encodeURIComponent(term)}`;

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+
+import SuggestionsCard from '@/components/keywords/SuggestionsCard';
+import PageFrame from '@/components/layout/PageFrame';
+import RowList from '@/components/layout/RowList';
+import LookupHero from '@/components/lookup/LookupHero';
+import LookupIntro from '@/components/lookup/LookupIntro';
+import LookupStatusView from '@/components/lookup/LookupStatusView';
+import ListRowView from '@/components/ranking/ListRowView';
+import RankingFooter from '@/components/ranking/RankingFooter';
+import StatusView from '@/components/ui/StatusView';
+import { useCopy } from '@/hooks/useCopy';
+import { useGoTo } from '@/hooks/useGoTo';
+import { useKeywords } from '@/hooks/useKeywords';
+import type { ListRow, RankedVideo } from '@/lib/utils/rankedRows';
+import { searchUrl } from '@/lib/utils/searchTerms';
+
+const EMPTY = {
+    icon: 'key-outline',
+    title: 'Research a topic',
+    advice: 'See the videos that rank for a term, and the phrases and tags that they share.',
+} as const;
+
+export default function KeywordsScreen(): ReactNode {
+    const keywords = useKeywords();
+    const { field, lookup, rows, toggleTag } = keywords;
+    const { record } = lookup;
+    const { copyTag, copyKeyword } = useCopy();
+    const goTo = useGoTo();
+
+    const openVideo = (video: RankedVideo): void =>
+        record && goTo.tags({ ...video, fetchedAt: record.fetchedAt, sample: record.sample });
+    const renderRow = (row: ListRow): ReactNode => (
+        <ListRowView
+            row={row}
+            videoTestID="ranking-row"
+            onOpenVideo={openVideo}
+            onToggleTag={toggleTag}
+            onCopyTag={copyTag}
+        />
+    );
+
+    return (
+        <PageFrame>
+            <RowList
+                rows={rows}
+                renderRow={renderRow}
+                footer={record && <RankingFooter record={record} url={searchUrl(record.term)} />}
+            >
+                <LookupHero
+                    label="Search term"
+                    placeholder="e.g. sourdough bread"
+                    icon="key-outline"
+                    action="Search"
+                    inputMode="search"
+                    field={field}
+                    busy={lookup.isLoading}
+                />
+                <LookupStatusView status={lookup} skeletonRows={4} />
+                <LookupIntro typed={keywords} samples="terms" empty={EMPTY} />
+                {record?.videos.length === 0 && (
+                    <StatusView
+                        icon="search-outline"
+                        title="No videos rank for this term"
+                        advice="Check the spelling, or try a broader term."
+                    />
+                )}
+                {!!record?.videos.length && (
+                    <SuggestionsCard
+                        suggestions={record.suggestions}
+                        onCopy={copyKeyword}
+                        onMakeHashtags={(keyword) => goTo.more('Hashtags', { keyword })}
+                    />
+                )}
+            </RowList>
+        </PageFrame>
+    );
+}

@@ -1,0 +1,29 @@
+import { useState, type ReactNode } from 'react';
+
+import ActionButton from '@/components/ui/ActionButton';
+import Dialog from '@/components/ui/Dialog';
+
+export default function ClearAllButton({ onConfirm }: { onConfirm: () => void }): ReactNode {
+    const [isAsking, setIsAsking] = useState(false);
+
+    function confirm(): void {
+        setIsAsking(false);
+        onConfirm();
+    }
+
+    return (
+        <>
+            <ActionButton kind="link" label="Clear all" onPress={() => setIsAsking(true)} />
+            {isAsking && (
+                <Dialog
+                    title="Clear all estimates?"
+                    paragraphs={['Every saved estimate will be deleted. This cannot be undone.']}
+                    dismissLabel="Cancel"
+                    onDismiss={() => setIsAsking(false)}
+                >
+                    <ActionButton kind="danger" label="Delete all" onPress={confirm} className="grow" />
+                </Dialog>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,37 @@
+import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { useColorScheme, View } from 'react-native';
+
+import ColourScope from '@/components/ui/ColourScope';
+import { PALETTE } from '@/config/palette';
+import { FontsReadyContext, SchemeContext } from '@/context/look';
+import { useSetting } from '@/context/toolkit';
+import { systemChrome } from '@/lib/services/systemChrome';
+
+/** Applies the chosen theme and the typeface to everything below it. */
+export default function LookRoot({ children }: { children: ReactNode }): ReactNode {
+    const [fontsReady] = useFonts({ Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold });
+    const theme = useSetting('theme');
+    const isLoaded = useSetting('loaded');
+    const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+    const scheme = theme === 'system' ? systemScheme : theme;
+
+    useEffect(() => {
+        if (isLoaded) systemChrome.applyTheme(theme, PALETTE[scheme].page);
+    }, [isLoaded, theme, scheme]);
+
+    return (
+        <SchemeContext value={scheme}>
+            <FontsReadyContext value={fontsReady}>
+                <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+                <ColourScope>
+                    <View className="flex-1 bg-page">{children}</View>
+                </ColourScope>
+            </FontsReadyContext>
+        </SchemeContext>
+    );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import MoveMark from '@/components/ranking/MoveMark';
+import Card from '@/components/ui/Card';
+import Picture from '@/components/ui/Picture';
+import Typography from '@/components/ui/Typography';
+import { showDate } from '@/lib/utils/dates';
+import { showCountOf, showDuration } from '@/lib/utils/figures';
+import type { RankedVideo, VideoListRow } from '@/lib/utils/rankedRows';
+
+interface RankedRowProps extends Pick<VideoListRow, 'video' | 'move' | 'note'> {
+    testID: string;
+    onOpen: (video: RankedVideo) => void;
+}
+
+export default function RankedRow({ video, move, note, testID, onOpen }: RankedRowProps): ReactNode {
+    const length = video.live ? 'Live' : video.durationSeconds ? showDuration(video.durationSeconds) : undefined;
+    return (
+        <Card
+            testID={testID}
+            accessibilityHint="Opens its tags"
+            onPress={() => onOpen(video)}
+            className="flex-row items-center gap-2 p-2"
+        >
+            <View className="min-w-8 items-center gap-0.5">
+                <Typography
+                    variant="badge"
+                    className="min-w-8 overflow-hidden rounded-full bg-page py-2 text-center"
+                >{`#${video.rank}`}</Typography>
+                {move !== undefined && <MoveMark move={move} />}
+            </View>
+            <Picture url={video.thumbUrl} className="aspect-video w-[30%] max-w-36 rounded-lg">
+                {length && (
+                    <Typography
+                        variant="badge"
+                        tone="on-hero"
+                        className={`absolute bottom-0.5 right-0.5 overflow-hidden rounded px-1 ${video.live ? 'bg-brick' : 'bg-scrim/80'}`}
+                    >
+                        {length}
+                    </Typography>
+                )}
+            </Picture>
+            <View className="flex-1">
+                <Typography variant="label" numberOfLines={2}>
+                    {video.title}
+                </Typography>
+                <Typography variant="caption" tone="muted" numberOfLines={1} className="text-left">
+                    {video.channelTitle}
+                </Typography>
+                <Typography
+                    variant="caption"
+                    tone="muted"
+                >{`${showCountOf(video.viewCount, 'view')} · ${showDate(video.publishedAt)}`}</Typography>
+                {note && (
+                    <Typography variant="badge" tone="link">
+                        {note}
+                    </Typography>
+                )}
+            </View>
+        </Card>
+    );
+}

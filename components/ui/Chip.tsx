@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+
+import Typography, { type Tone } from '@/components/ui/Typography';
+
+const LOOKS = {
+    plain: { pill: 'border-line bg-page', tone: 'ink', text: '' },
+    chosen: { pill: 'border-brick bg-brick', tone: 'on-hero', text: '' },
+    struck: { pill: 'border-dashed border-outline', tone: 'muted', text: 'line-through' },
+} satisfies Record<string, { pill: string; tone: Tone; text: string }>;
+
+interface ChipProps extends Omit<PressableProps, 'children' | 'style'> {
+    label: string;
+    look?: keyof typeof LOOKS;
+}
+
+/** A pill inside a full-size target, so rows of chips need no vertical gap. */
+export default function Chip({ label, look = 'plain', ...pressable }: ChipProps): ReactNode {
+    const { pill, tone, text } = LOOKS[look];
+    return (
+        <Pressable
+            role="button"
+            {...pressable}
+            className="min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-60"
+        >
+            <View className={`items-center rounded-[18px] border px-3 py-1.5 ${pill}`}>
+                <Typography variant="label" tone={tone} className={`max-w-full ${text}`}>
+                    {label}
+                </Typography>
+            </View>
+        </Pressable>
+    );
+}

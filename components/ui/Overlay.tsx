@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+import ColourScope from '@/components/ui/ColourScope';
+
+interface OverlayProps {
+    label: string;
+    /** For Android's Back button and a keyboard's Escape. */
+    onDismiss: () => void;
+    children: ReactNode;
+}
+
+/** A layer over the whole app that holds the focus while it is mounted. */
+export default function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode {
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={label}
+            onRequestClose={() => onDismiss()}
+        >
+            <ColourScope>{children}</ColourScope>
+        </Modal>
+    );
+}

@@ -1,0 +1,62 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { useSetting, useToolkit } from '@/context/toolkit';
+import { useChangeSettings } from '@/hooks/useChangeSettings';
+import { useLookup, type Lookup } from '@/hooks/useLookup';
+import { useRegion, type RegionChoice } from '@/hooks/useRegion';
+import { chartKey } from '@/lib/utils/charts';
+import type { TrackedChart } from '@/types/trends.types';
+
+export interface Charts extends Pick<RegionChoice, 'region' | 'isFallback' | 'recent'> {
+    category?: string;
+    otherRegion?: string;
+    chart: Lookup<TrackedChart>;
+    otherChart: Lookup<TrackedChart>;
+    chooseRegion: (code: string) => void;
+    chooseCategory: (id: string | undefined) => void;
+    chooseOtherRegion: (code: string) => void;
+}
+
+/** The chosen chart, and while `isComparing` the same category's chart in a second region. */
+export function useCharts(isComparing: boolean): Charts {
+    const { sources } = useToolkit();
+    const { region, isFallback, recent, choose, remember } = useRegion();
+    const change = useChangeSettings();
+    const isLoaded = useSetting('loaded');
+    const category = useSetting('category');
+    const [picked, setPicked] = useState<string>();
+    const otherRegion = picked === region ? undefined : picked;
+
+    const chart = useLookup(sources.chart, isLoaded ? chartKey(region, category) : undefined);
+    const otherChart = useLookup(
+        sources.chart,
+        isComparing && otherRegion ? chartKey(otherRegion, category) : undefined,
+    );
+
+    // A tab stays mounted, so coming back to it is when a stale chart gets refreshed.
+    const recheck = useRef(chart.recheck);
+    useEffect(() => {
+        recheck.current = chart.recheck;
+    });
+    useFocusEffect(useCallback(() => recheck.current(), []));
+
+    const startIfStored = (key: string) => (stored: boolean) => void (stored && chart.start(key));
+
+    return {
+        region,
+        isFallback,
+        recent,
+        category,
+        otherRegion,
+        chart,
+        otherChart,
+        chooseRegion: (code) => void choose(code).then(startIfStored(chartKey(code, category))),
+        chooseCategory: (id) => void change({ category: id }).then(startIfStored(chartKey(region, id))),
+        chooseOtherRegion(code) {
+            setPicked(code);
+            remember(code);
+            void otherChart.start(chartKey(code, category));
+        },
+    };
+}

@@ -1,0 +1,18 @@
+import { showDayHeading } from '@/lib/utils/dates';
+import type { Calculation } from '@/types/calculation.types';
+
+export type HistoryRow =
+    { kind: 'day'; key: string; heading: string } | { kind: 'estimate'; key: string; calculation: Calculation };
+
+/** Calculations, already newest first, with a heading before each local day. */
+export function groupByDay(calculations: readonly Calculation[], today: number): HistoryRow[] {
+    const rows: HistoryRow[] = [];
+    let lastHeading: string | undefined;
+    for (const calculation of calculations) {
+        const heading = showDayHeading(calculation.createdAt, today);
+        if (heading !== lastHeading) rows.push({ kind: 'day', key: heading, heading });
+        rows.push({ kind: 'estimate', key: calculation.id, calculation });
+        lastHeading = heading;
+    }
+    return rows;
+}

@@ -1,0 +1,29 @@
+import type { FetchedRecord } from '@/types/record.types';
+
+export type LookupSubject = 'video' | 'chart' | 'channel' | 'search' | 'hashtags' | 'thumbnails';
+
+export type FailureKind =
+    | 'offline'
+    | 'unreachable'
+    | 'timeout'
+    | 'quota'
+    | 'tooFast'
+    | 'notFound'
+    | 'needsKey'
+    | 'keyRefused'
+    | 'badReply'
+    | 'server';
+
+/** Where a lookup stands, in the terms that every screen shows. */
+export interface LookupStatus {
+    subject: LookupSubject;
+    /** Waiting for the backend with nothing to show yet. */
+    isLoading: boolean;
+    isFetching: boolean;
+    failure?: FailureKind;
+    /** When the record on screen was fetched, if it could not be confirmed as current. */
+    savedCopyAt?: string;
+    isSample: boolean;
+    /** Asks the backend now, however fresh the saved copy is. */
+    refresh: () => Promise<FetchedRecord | undefined>;
+}
