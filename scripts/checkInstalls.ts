@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { pathToFileURL } from 'node:url';
+
+import { name, version } from '@/package.json';
+import { videoLookupSchema } from '@/types/video.types';
+
+const scratch = mkdtempSync(join(tmpdir(), `${name}-`));
+
+function run(cwd: string, command: string, ...args: string[]): void {
+    console.log(`> ${command} ${args.join(' ')}`);
+    // `npm run` lends the checkout's tools through the PATH, and an install must not lean on them.
+    const PATH = process.env.PATH?.replaceAll(/[^:]*node_modules\/\.bin:/g, '');
+    const env = { ...process.env, PATH, npm_config_loglevel: 'error', npm_config_audit: 'false' };
+    execFileSync(command, args, { cwd, env, stdio: 'inherit' });
+}
+
+async function download(url: string, path: string): Promise<string> {
+    const response = await fetch(new URL(path, url));
+    assert.equal(response.status, 200, `${path} is not served`);
+    return response.text();
+}
+
+const pathsIn = (text: string, pattern: RegExp): string[] => [...new Set(text.match(pattern))];
+
+async function checkServed(url: string): Promise<void> {
+    const video = videoLookupSchema.parse(JSON.parse(await download(url, '/video?id=sampleBread')));
+    assert.ok(video.tags.length > 0, 'The sample video has no tags');
+
+    // A set visits what is added while it is read, so this follows the page to its scripts, and those to theirs.
+    const paths = new Set(['/']);
+    for (const path of paths) {
+        const text = await download(url, path);
+        pathsIn(text, /(?<=")\/(_expo\/static|assets)\/[^"]+\.\w+(?=")/g).forEach((found) => paths.add(found));
+    }
+    for (const kind of ['.js', '.css', '.ttf']) {
+        assert.ok(
+            [...paths].some((path) => path.endsWith(kind)),
+            `The app loads no ${kind} file`,
+        );
+    }
+    console.log(`It serves the API and the app's ${paths.size} files.`);
+}
+
+async function checkCommand(command: string): Promise<void> {
+    // Nothing else is passed on, so that a developer's own key is not used.
+    const env = { PATH: process.env.PATH, PORT: '0', NODE_ENV: 'production' } as const;
+    const backend = spawn(command, { cwd: scratch, env, stdio: ['ignore', 'pipe', 'inherit'] });
+    const [greeting] = await Promise.race([once(createInterface(backend.stdout), 'line'), once(backend, 'exit')]);
+    try {
+        const url = /http:\S+/.exec(String(greeting))?.[0];
+        assert.ok(url, `${command} did not start`);
+        await checkServed(url);
+    } finally {
+        backend.kill();
+    }
+}
+
+async function checkPackedInstall(): Promise<void> {
+    const clone = join(scratch, 'clone');
+    run('.', 'git', 'clone', '--quiet', '.', clone);
+    run(clone, 'npm', 'ci');
+    assert.ok(!existsSync(join(clone, 'dist')), 'A plain npm ci ran the build');
+    run(clone, 'npm', 'pack', '--pack-destination', scratch);
+    rmSync(clone, { recursive: true });
+
+    const prefix = join(scratch, 'packed');
+    run(scratch, 'npm', 'install', '--prefix', prefix, `./${name}-${version}.tgz`);
+    assert.ok(!existsSync(join(prefix, 'node_modules/react-native')), "The package pulls the app's libraries");
+    await checkCommand(join(prefix, 'node_modules/.bin', name));
+}
+
+async function checkGitInstall(): Promise<void> {
+    const prefix = join(scratch, 'git');
+    run(scratch, 'npm', 'install', '--global', '--prefix', prefix, `git+${pathToFileURL(process.cwd())}`);
+    await checkCommand(join(prefix, 'bin', name));
+}
+
+void checkPackedInstall()
+    .then(checkGitInstall)
+    .finally(() => rmSync(scratch, { recursive: true }));
