@@ -1,6 +1,6 @@
 import '@/global.css';
 
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -31,6 +31,9 @@ const QUERY_DEFAULTS = {
     refetchOnWindowFocus: false,
 } as const;
 
+// The default timer would paint an empty frame before a saved copy that is already at hand.
+notifyManager.setScheduler(queueMicrotask);
+
 function createToolkit(services: Services): Toolkit {
     const stores = createDeviceStores();
     return {
@@ -53,8 +56,8 @@ export default function Root({ services }: { services: Services }): ReactNode {
         [crashes],
     );
     useEffect(() => {
-        void settings.load();
-        return afterPaint(() => void cache.dropExpired().then(fetchDeferredParts));
+        // Reading what is stored builds the schemas, which the first frame does not need.
+        return afterPaint(() => void Promise.all([settings.load(), cache.dropExpired(), fetchDeferredParts()]));
     }, [settings, cache]);
 
     return (

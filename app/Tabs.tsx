@@ -4,11 +4,12 @@ import {
     type BottomTabBarProps,
     type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { deferredScreen } from '@/app/deferredScreens';
 import TagsScreen from '@/app/tabs/TagsScreen';
+import TabScene from '@/components/layout/TabScene';
 import Glyph, { type GlyphName } from '@/components/ui/Glyph';
 import { useFontStyle, usePalette } from '@/context/look';
 import { useToolkit } from '@/context/toolkit';
@@ -34,6 +35,8 @@ const LATER_TABS = (['Calculator', 'Keywords', 'Trends', 'More'] as const).map((
     name,
     component: deferredScreen(name),
 }));
+
+const renderScene = ({ children }: { children: ReactNode }): ReactElement => <TabScene>{children}</TabScene>;
 
 export default function Tabs(): ReactNode {
     const { Banner } = useToolkit().ads;
@@ -63,6 +66,7 @@ export default function Tabs(): ReactNode {
     return (
         <Tab.Navigator
             tabBar={renderTabBar}
+            screenLayout={renderScene}
             screenOptions={({ route }) => optionsOf(route.name)}
             screenListeners={({ navigation }) => ({
                 tabPress: () => void (navigation.isFocused() || offerInterstitial()),

@@ -6,6 +6,7 @@ import { useSetting, useToolkit } from '@/context/toolkit';
 import { TERM_PROBLEMS } from '@/data/inputMessages';
 import { useFieldError } from '@/hooks/useFieldError';
 import { feedback } from '@/lib/services/feedback';
+import { isSavable } from '@/lib/stores/calculatorDraft';
 import { estimateRevenue } from '@/lib/utils/revenue';
 import { countCharacters } from '@/lib/utils/text';
 import { parseRpm, parseViews } from '@/lib/utils/typedNumbers';
@@ -32,7 +33,8 @@ export interface Calculator {
 
 export function useCalculator(): Calculator {
     const { draft, estimates, analytics } = useToolkit();
-    const { fresh, edit, phase } = useStore(draft.state);
+    const typed = useStore(draft.state);
+    const { fresh, edit } = typed;
     const defaultRpm = useSetting('defaultRpm');
     const fields = edit?.fields ?? fresh;
     const rpmText = fields.rpm ?? defaultRpm;
@@ -77,7 +79,7 @@ export function useCalculator(): Calculator {
         label: { value: fields.label, onChangeText: (text) => draft.type({ label: text }), error: labelError },
         estimate,
         editing: edit?.original,
-        canSave: estimate !== undefined && !labelError && phase === 'open',
+        canSave: estimate !== undefined && !labelError && isSavable(typed),
         save,
         stopEditing: () => draft.endEdit(),
     };

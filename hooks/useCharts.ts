@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useSetting, useToolkit } from '@/context/toolkit';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
@@ -35,11 +36,7 @@ export function useCharts(isComparing: boolean): Charts {
     );
 
     // A tab stays mounted, so coming back to it is when a stale chart gets refreshed.
-    const recheck = useRef(chart.recheck);
-    useEffect(() => {
-        recheck.current = chart.recheck;
-    });
-    useFocusEffect(useCallback(() => recheck.current(), []));
+    useFocusEffect(useLatestCallback(chart.recheck));
 
     const startIfStored = (key: string) => (stored: boolean) => void (stored && chart.start(key));
 
@@ -51,8 +48,10 @@ export function useCharts(isComparing: boolean): Charts {
         otherRegion,
         chart,
         otherChart,
-        chooseRegion: (code) => void choose(code).then(startIfStored(chartKey(code, category))),
-        chooseCategory: (id) => void change({ category: id }).then(startIfStored(chartKey(region, id))),
+        chooseRegion: useLatestCallback((code) => void choose(code).then(startIfStored(chartKey(code, category)))),
+        chooseCategory: useLatestCallback(
+            (id) => void change({ category: id }).then(startIfStored(chartKey(region, id))),
+        ),
         chooseOtherRegion(code) {
             setPicked(code);
             remember(code);

@@ -1,7 +1,8 @@
 import { onlineManager, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useRef, useSyncExternalStore } from 'react';
 
 import { useToolkit } from '@/context/toolkit';
+import { afterPaint } from '@/lib/services/afterPaint';
 import { failureKind } from '@/lib/services/lookupFailure';
 import { lookupQuery, type Found } from '@/lib/services/lookupQuery';
 import type { LookupSource } from '@/lib/services/lookupSources';
@@ -32,18 +33,33 @@ export function useLookup<T extends FetchedRecord>(source: LookupSource<T>, key:
         refetchOnWindowFocus: revalidates,
     });
 
+    // A double tap joins the run in flight, and counts once.
+    const runs = useRef(new Map<string, Promise<T | undefined>>());
+
     function run(wanted: string, forced: boolean): Promise<T | undefined> {
         const { subject } = source;
         const succeed = ({ record }: Found<T>): T | undefined => {
             analytics.track({ name: 'lookup_finished', subject, outcome: 'success' });
             // The count only paces ads, so a full disk is no reason to trouble the user.
-            settings.update(({ lookupCount }) => ({ lookupCount: lookupCount + 1 })).catch(() => undefined);
+            afterPaint(
+                () =>
+                    void settings
+                        .update(({ lookupCount }) => ({ lookupCount: lookupCount + 1 }))
+                        .catch(() => undefined),
+            );
             return record;
         };
         const fail = (reason: unknown): undefined => {
             analytics.track({ name: 'lookup_finished', subject, outcome: failureKind(reason) });
         };
-        return queries.fetchQuery({ ...lookupQuery(source, wanted, forced), staleTime: 0 }).then(succeed, fail);
+        const running =
+            runs.current.get(wanted) ??
+            queries
+                .fetchQuery({ ...lookupQuery(source, wanted, forced), staleTime: 0 })
+                .then(succeed, fail)
+                .finally(() => runs.current.delete(wanted));
+        runs.current.set(wanted, running);
+        return running;
     }
 
     const record = data?.record;

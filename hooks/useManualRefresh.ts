@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { feedback } from '@/lib/services/feedback';
 import { showMoment } from '@/lib/utils/dates';
@@ -15,5 +16,5 @@ export function useManualRefresh(...lookups: LookupStatus[]): { isRefreshing: bo
         if (record) feedback.note(`The latest data is from ${showMoment(record.fetchedAt, Date.now())}`);
     }
 
-    return { isRefreshing, refresh: () => void refresh() };
+    return { isRefreshing, refresh: useLatestCallback(() => void refresh()) };
 }

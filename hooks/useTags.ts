@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 
 import { useToolkit } from '@/context/toolkit';
@@ -24,8 +25,13 @@ export interface Tags {
 export function useTags(preview: VideoPreview | undefined): Tags {
     const { sources, cache } = useToolkit();
     const { field, lookup, lookupKey } = useTypedLookup(sources.video, parseVideoLink);
-    const entries = useStore(cache.videos.index);
+    // Opening a video reorders this list, which the card should not wait for.
+    const recent = useDeferredValue(useStore(cache.videos.index));
     const [openCount, setOpenCount] = useState(0);
+    const open = useLatestCallback((videoId: string) => {
+        field.enter(shortUrl(videoId));
+        setOpenCount(openCount + 1);
+    });
     const { record, failure } = lookup;
     const partial = !record && preview?.videoId === lookupKey && failure !== 'notFound' ? preview : undefined;
 
@@ -41,11 +47,8 @@ export function useTags(preview: VideoPreview | undefined): Tags {
             : lookup,
         video: record ? { ...record, thumbUrl: cardThumbnailUrl(record.thumbnails) } : partial,
         lookupKey,
-        recent: entries,
-        open(videoId) {
-            field.enter(shortUrl(videoId));
-            setOpenCount(openCount + 1);
-        },
+        recent,
+        open,
         openCount,
     };
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useLookup, type Lookup } from '@/hooks/useLookup';
 import { clipboard } from '@/lib/services/clipboard';
@@ -52,9 +53,9 @@ export function useTypedLookup<T extends FetchedRecord>(
         text: form.text,
         error: form.error,
         change: (text) => setForm(({ key }) => ({ text, key })),
-        submit: () => enter(form.text),
-        enter,
-        paste: () => void paste(),
+        submit: useLatestCallback(() => enter(form.text)),
+        enter: useLatestCallback(enter),
+        paste: useLatestCallback(() => void paste()),
         clear: () => setForm({ text: '' }),
     };
     return { field, lookupKey: form.key, lookup };

@@ -33,7 +33,7 @@ export default function HashtagsScreen({ route }: NativeStackScreenProps<MoreRou
                 placeholder="e.g. baking"
                 icon="sparkles-outline"
                 action="Generate"
-                inputMode="search"
+                inputMode="text"
                 field={field}
                 busy={lookup.isLoading}
             />

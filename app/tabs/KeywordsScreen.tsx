@@ -52,7 +52,7 @@ export default function KeywordsScreen(): ReactNode {
                     placeholder="e.g. sourdough bread"
                     icon="key-outline"
                     action="Search"
-                    inputMode="search"
+                    inputMode="text"
                     field={field}
                     busy={lookup.isLoading}
                 />

@@ -59,7 +59,12 @@ export default function TagsScreen({ route }: BottomTabScreenProps<TabRoutes, 'T
                             onSendViews={goTo.calculatorWithViews}
                             onOpenThumbnails={() => goTo.more('Thumbnails', { videoId: video.videoId })}
                         />
-                        <TagsCard tags={video.tags} onCopy={copyTag} onCopyAll={copyTags} />
+                        <TagsCard
+                            key={`tags ${video.videoId}`}
+                            tags={video.tags}
+                            onCopy={copyTag}
+                            onCopyAll={copyTags}
+                        />
                         <DescriptionCard key={video.videoId} description={video.description} />
                     </>
                 )}

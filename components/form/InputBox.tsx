@@ -44,7 +44,7 @@ export default function InputBox({
                     onBlur?.(event);
                 }}
                 className="min-h-12 min-w-0 flex-1 py-2 pl-0 pr-2 text-[16px] text-ink web:outline-none"
-                style={useFontStyle('bold')}
+                style={useFontStyle(input.value ? 'bold' : 'regular')}
             />
             {trailing}
         </View>

@@ -28,10 +28,10 @@ export default function EstimateRow({ calculation, onOpen, onDelete, Swipe }: Es
                 className="flex-1 gap-0.5 py-3 pl-4 active:opacity-60"
             >
                 <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-                    <Typography variant="label" numberOfLines={2} className="shrink">
+                    <Typography variant="label" numberOfLines={2} className="max-w-full">
                         {label}
                     </Typography>
-                    <Typography variant="heading" tone="success" className="shrink">
+                    <Typography variant="heading" tone="success" className="max-w-full">
                         {showDollars(revenue)}
                     </Typography>
                 </View>

@@ -1,20 +1,29 @@
 import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
-import { useFonts } from 'expo-font';
+import { FontDisplay, useFonts, type FontSource } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { Platform, useColorScheme, View } from 'react-native';
 
 import ColourScope from '@/components/ui/ColourScope';
 import { PALETTE } from '@/config/palette';
-import { FontsReadyContext, SchemeContext } from '@/context/look';
+import { FONT_FACES, FontsReadyContext, SchemeContext } from '@/context/look';
 import { useSetting } from '@/context/toolkit';
 import { systemChrome } from '@/lib/services/systemChrome';
 
+const swapped = (uri: number): FontSource => ({ uri, display: FontDisplay.SWAP });
+
+const FONTS = {
+    [FONT_FACES.regular.name]: swapped(Nunito_500Medium),
+    [FONT_FACES.bold.name]: swapped(Nunito_700Bold),
+    [FONT_FACES.heavy.name]: swapped(Nunito_800ExtraBold),
+};
+
 /** Applies the chosen theme and the typeface to everything below it. */
 export default function LookRoot({ children }: { children: ReactNode }): ReactNode {
-    const [fontsReady] = useFonts({ Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold });
+    // A browser swaps the font in by itself, so its text need not be rendered again.
+    const fontsReady = useFonts(FONTS)[0] || Platform.OS === 'web';
     const theme = useSetting('theme');
     const isLoaded = useSetting('loaded');
     const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -20,6 +20,7 @@ interface RowListProps<T> extends Pick<FlashListProps<T>, 'onEndReached' | 'refr
     topKey?: unknown;
 }
 
+const DRAW_DISTANCE = 200;
 const KEEP_POSITION = { disabled: true };
 const keyOf = (row: Row): string => row.key;
 const kindOf = (row: Row): string | undefined => row.kind;
@@ -43,6 +44,7 @@ export default function RowList<T extends Row>({
             {...KEYBOARD_BEHAVIOUR}
             ref={ref}
             data={rows}
+            drawDistance={DRAW_DISTANCE}
             keyExtractor={keyOf}
             getItemType={kindOf}
             maintainVisibleContentPosition={KEEP_POSITION}

@@ -17,7 +17,7 @@ interface LookupHeroProps {
     icon: GlyphName;
     action: string;
     /** A field for links gets the link keypad and a Paste button. */
-    inputMode: Extract<InputModeOptions, 'url' | 'search'>;
+    inputMode: Extract<InputModeOptions, 'url' | 'text'>;
     field: LookupField;
     busy: boolean;
 }

@@ -22,7 +22,7 @@ export default function RegionButton({ onHero = false, showsTitle = false, ...sh
         <>
             <Pressable
                 role="button"
-                aria-label={`${title}: ${chosen ? regionName(chosen) : 'choose a region'}`}
+                aria-label={`${title}: ${chosen ? regionName(chosen) : 'a region'}`}
                 onPress={() => setIsOpen(true)}
                 className={`min-h-12 shrink grow flex-row items-center gap-2 rounded-xl border px-3 active:opacity-70 ${onHero ? 'border-on-hero/20 bg-on-hero/15' : 'border-outline bg-page'}`}
             >

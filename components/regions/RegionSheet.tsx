@@ -45,7 +45,7 @@ export default function RegionSheet({ title, chosen, recent, except, onPick, onC
         code ? (
             <Pressable
                 role="button"
-                aria-label={regionName(code)}
+                aria-label={`${regionName(code)} ${code}`}
                 accessibilityState={{ selected: code === chosen }}
                 onPress={() => pick(code)}
                 className={`min-h-12 flex-row items-center gap-3 rounded-xl px-3 active:opacity-60 ${code === chosen ? 'bg-card' : ''}`}

@@ -37,7 +37,7 @@ export default function ActionButton(props: ActionButtonProps): ReactNode {
             accessibilityHint={hint}
             disabled={disabled}
             onPress={() => onPress()}
-            className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-xl border py-1.5 active:opacity-70 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
+            className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-xl border py-1.5 active:opacity-70 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
         >
             {busy ? (
                 <ActivityIndicator aria-hidden size={18} color={palette[tone]} />

@@ -11,8 +11,8 @@ export default function Card({ className = 'gap-3 p-4', onPress, ...view }: Card
     if (!onPress) return <View {...view} className={`${CARD} ${className}`} />;
     return (
         <Pressable
-            {...view}
             role="button"
+            {...view}
             onPress={() => onPress()}
             className={`${CARD} active:opacity-70 ${className}`}
         />

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { Pressable, type PressableProps } from 'react-native';
 
 import Typography, { type Tone } from '@/components/ui/Typography';
 
 const LOOKS = {
-    plain: { pill: 'border-line bg-page', tone: 'ink', text: '' },
-    chosen: { pill: 'border-brick bg-brick', tone: 'on-hero', text: '' },
-    struck: { pill: 'border-dashed border-outline', tone: 'muted', text: 'line-through' },
-} satisfies Record<string, { pill: string; tone: Tone; text: string }>;
+    plain: { pill: 'border-line bg-page', tone: 'ink' },
+    chosen: { pill: 'border-brick bg-brick', tone: 'on-hero' },
+    struck: { pill: 'border-dashed border-outline line-through', tone: 'muted' },
+} satisfies Record<string, { pill: string; tone: Tone }>;
 
 interface ChipProps extends Omit<PressableProps, 'children' | 'style'> {
     label: string;
@@ -16,18 +16,20 @@ interface ChipProps extends Omit<PressableProps, 'children' | 'style'> {
 
 /** A pill inside a full-size target, so rows of chips need no vertical gap. */
 export default function Chip({ label, look = 'plain', ...pressable }: ChipProps): ReactNode {
-    const { pill, tone, text } = LOOKS[look];
+    const { pill, tone } = LOOKS[look];
     return (
         <Pressable
             role="button"
             {...pressable}
             className="min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-60"
         >
-            <View className={`items-center rounded-[18px] border px-3 py-1.5 ${pill}`}>
-                <Typography variant="label" tone={tone} className={`max-w-full ${text}`}>
-                    {label}
-                </Typography>
-            </View>
+            <Typography
+                variant="label"
+                tone={tone}
+                className={`overflow-hidden rounded-[17px] border px-3 py-1.5 text-center ${pill}`}
+            >
+                {label}
+            </Typography>
         </Pressable>
     );
 }

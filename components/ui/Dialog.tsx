@@ -23,7 +23,7 @@ export default function Dialog({ title, paragraphs, dismissLabel, onDismiss, chi
                     <Typography role="heading" variant="title">
                         {title}
                     </Typography>
-                    <ScrollView className="grow-0" contentContainerClassName="gap-2">
+                    <ScrollView tabIndex={0} className="grow-0" contentContainerClassName="gap-2">
                         {paragraphs.map((paragraph) => (
                             <Typography key={paragraph}>{paragraph}</Typography>
                         ))}

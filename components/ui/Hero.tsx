@@ -17,7 +17,7 @@ export default function Hero({ gradient = false, children }: HeroProps): ReactNo
             {gradient && (
                 <LinearGradient
                     colors={[maroon, brick, orange]}
-                    locations={[0.15, 0.62, 1]}
+                    locations={[0.25, 0.76, 1]}
                     start={{ x: 0, y: 1 }}
                     end={{ x: 1, y: 0 }}
                     style={StyleSheet.absoluteFill}

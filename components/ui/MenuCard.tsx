@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import Card from '@/components/ui/Card';
 import Glyph, { type GlyphName } from '@/components/ui/Glyph';
@@ -15,8 +15,9 @@ interface MenuCardProps {
 export default function MenuCard({ title, detail, icon, onPress }: MenuCardProps): ReactNode {
     return (
         <Card
-            aria-label={title}
-            accessibilityHint={detail}
+            role={undefined}
+            accessible={false}
+            tabIndex={-1}
             onPress={onPress}
             className="flex-row items-center gap-3 p-4"
         >
@@ -24,7 +25,10 @@ export default function MenuCard({ title, detail, icon, onPress }: MenuCardProps
                 <Glyph name={icon} tone="link" />
             </View>
             <View className="flex-1">
-                <Typography variant="heading">{title}</Typography>
+                {/* The whole card takes a tap, but only the title is the button, so that its name is what it shows. */}
+                <Pressable role="button" onPress={() => onPress()} className="-my-2.5 py-2.5 active:opacity-70">
+                    <Typography variant="heading">{title}</Typography>
+                </Pressable>
                 <Typography tone="muted">{detail}</Typography>
             </View>
             <Glyph name="chevron-forward-outline" tone="muted" size={18} />

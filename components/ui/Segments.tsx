@@ -10,7 +10,12 @@ export interface ChoiceProps<Value> {
     onChange: (value: Value) => void;
 }
 
-export default function Segments<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+export default function Segments<Value extends string>({
+    label,
+    options,
+    value,
+    onChange,
+}: ChoiceProps<Value>): ReactNode {
     return (
         <View role="tablist" aria-label={label} className="flex-row rounded-xl border border-line bg-card">
             {options.map((option) => {
@@ -26,16 +31,16 @@ export default function Segments<Value extends string>({ label, options, value, 
                         className="min-h-11 flex-1 p-1 active:opacity-60"
                     >
                         <View
-                            className={`grow items-center justify-center rounded-lg p-1 ${isChosen ? 'bg-page' : ''}`}
+                            className={`grow flex-col-reverse items-center justify-center rounded-lg p-1 ${isChosen ? 'bg-page' : ''}`}
                         >
+                            <Typography variant="label" tone={tone} className="max-w-full text-center">
+                                {option.label}
+                            </Typography>
                             {option.figure !== undefined && (
                                 <Typography variant="title" tone={tone}>
                                     {option.figure}
                                 </Typography>
                             )}
-                            <Typography variant="label" tone={tone} className="max-w-full text-center">
-                                {option.label}
-                            </Typography>
                         </View>
                     </Pressable>
                 );

@@ -2,6 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Calculation } from '@/types/calculation.types';
 
+const DOUBLE_TAP_MS = 400;
+
 export interface DraftFields {
     views: string;
     /** Undefined while the field follows the default RPM. */
@@ -13,8 +15,9 @@ export interface DraftState {
     fresh: DraftFields;
     /** A saved estimate being changed. The new one waits untouched until this ends. */
     edit?: { original: Calculation; fields: DraftFields };
-    /** `saved` holds until a field changes, so that a second tap on Save stores nothing. */
-    phase: 'open' | 'saving' | 'saved';
+    /** The new estimate's fields as they were last stored. Until one changes, there is nothing to save. */
+    stored?: DraftFields;
+    isSaving: boolean;
 }
 
 export interface CalculatorDraft {
@@ -29,11 +32,14 @@ export interface CalculatorDraft {
     submit(store: (original?: Calculation) => Promise<void>): Promise<boolean>;
 }
 
+export const isSavable = ({ edit, fresh, stored, isSaving }: DraftState): boolean =>
+    !isSaving && (edit !== undefined || fresh !== stored);
+
 /** What the calculator's fields hold, kept outside the screen because Tags, History and Settings fill them too. */
 export function createCalculatorDraft(): CalculatorDraft {
-    const state = createStore<DraftState>(() => ({ fresh: { views: '', label: '' }, phase: 'open' }));
+    const state = createStore<DraftState>(() => ({ fresh: { views: '', label: '' }, isSaving: false }));
     const changeFresh = (change: Partial<DraftFields>): void =>
-        state.setState(({ fresh }) => ({ fresh: { ...fresh, ...change }, phase: 'open' }));
+        state.setState(({ fresh }) => ({ fresh: { ...fresh, ...change } }));
 
     return {
         state,
@@ -49,25 +55,29 @@ export function createCalculatorDraft(): CalculatorDraft {
         followDefaultRpm: () => changeFresh({ rpm: undefined }),
         beginEdit(original) {
             const fields = { views: String(original.views), rpm: original.rpm, label: original.label ?? '' };
-            state.setState({ edit: { original, fields }, phase: 'open' });
+            state.setState({ edit: { original, fields } });
         },
         endEdit(id) {
             if (!id || state.getState().edit?.original.id === id) state.setState({ edit: undefined });
         },
         async submit(store) {
-            const { edit, fresh, phase } = state.getState();
-            if (phase !== 'open') return false;
-            state.setState({ phase: 'saving' });
-            try {
-                await store(edit?.original);
-            } catch (error) {
-                state.setState({ phase: 'open' });
+            const { edit, fresh } = state.getState();
+            if (!isSavable(state.getState())) return false;
+            const release = (): void => state.setState({ isSaving: false });
+            state.setState({ isSaving: true });
+            await store(edit?.original).catch((error: unknown) => {
+                release();
                 throw error;
-            }
+            });
             // Whatever was typed during a slow write is not saved yet, and stays as it is.
-            const now = state.getState();
-            if (now.edit !== edit || now.fresh !== fresh) state.setState({ phase: 'open' });
-            else state.setState({ edit: undefined, fresh: edit ? fresh : { ...fresh, label: '' }, phase: 'saved' });
+            if (edit && state.getState().edit === edit) state.setState({ edit: undefined });
+            if (!edit && state.getState().fresh === fresh) {
+                const stored = { ...fresh, label: '' };
+                state.setState({ fresh: stored, stored });
+            }
+            // The new estimate returns when an edit ends, and the second half of a double tap must not store it.
+            if (edit) setTimeout(release, DOUBLE_TAP_MS);
+            else release();
             return true;
         },
     };

@@ -58,8 +58,11 @@ export function createEstimatesStore(makeRoom: () => Promise<boolean>): Estimate
     /** An unreadable record is counted and stays under its own key, which nothing writes to again. */
     async function readPage(): Promise<void> {
         unreadKeys ??= (await disk.keys(PREFIX)).sort().reverse();
-        const page = await Promise.all(unreadKeys.slice(0, PAGE_SIZE).map((key) => disk.read(key, calculationSchema)));
-        const readable = page.filter((calculation) => calculation !== undefined);
+        const page = await Promise.allSettled(
+            unreadKeys.slice(0, PAGE_SIZE).map((key) => disk.read(key, calculationSchema)),
+        );
+        if (page.length && page.every(({ status }) => status === 'rejected')) throw new Error('The storage is failing');
+        const readable = page.flatMap((read) => (read.status === 'fulfilled' && read.value) || []);
         unreadKeys = unreadKeys.slice(PAGE_SIZE);
         if (readable.length) list(readable);
         state.setState(({ unreadableCount }) => ({ unreadableCount: unreadableCount + page.length - readable.length }));
