@@ -77,8 +77,8 @@ async function checkPackedInstall(): Promise<void> {
 
 async function checkGitInstall(): Promise<void> {
     const prefix = join(scratch, 'git');
-    run(scratch, 'npm', 'install', '--global', '--prefix', prefix, `git+${pathToFileURL(process.cwd())}`);
-    await checkCommand(join(prefix, 'bin', name));
+    run(scratch, 'npm', 'install', '--prefix', prefix, `git+${pathToFileURL(process.cwd())}`);
+    await checkCommand(join(prefix, 'node_modules/.bin', name));
 }
 
 void checkPackedInstall()
