@@ -38,7 +38,15 @@ export function useCharts(isComparing: boolean): Charts {
     // A tab stays mounted, so coming back to it is when a stale chart gets refreshed.
     useFocusEffect(useLatestCallback(chart.recheck));
 
-    const startIfStored = (key: string) => (stored: boolean) => void (stored && chart.start(key));
+    // The lookup starts first, so that a saved chart replaces the last one with no empty list between them.
+    const chooseRegion = useLatestCallback((code: string) => {
+        void chart.start(chartKey(code, category));
+        void choose(code);
+    });
+    const chooseCategory = useLatestCallback((id: string | undefined) => {
+        void chart.start(chartKey(region, id));
+        void change({ category: id });
+    });
 
     return {
         region,
@@ -48,10 +56,8 @@ export function useCharts(isComparing: boolean): Charts {
         otherRegion,
         chart,
         otherChart,
-        chooseRegion: useLatestCallback((code) => void choose(code).then(startIfStored(chartKey(code, category)))),
-        chooseCategory: useLatestCallback(
-            (id) => void change({ category: id }).then(startIfStored(chartKey(region, id))),
-        ),
+        chooseRegion,
+        chooseCategory,
         chooseOtherRegion(code) {
             setPicked(code);
             remember(code);

@@ -1,4 +1,4 @@
-import { useLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 
 import { RECENT_REGION_COUNT } from '@/config/limits';
 import { useSetting } from '@/context/toolkit';
@@ -20,8 +20,8 @@ const withRecent = (codes: string[]): string[] => [...new Set(codes)].slice(0, R
 
 export function useRegion(): RegionChoice {
     const change = useChangeSettings();
-    const deviceRegion = useLocales()[0].regionCode;
-    const wanted = useSetting('region') ?? deviceRegion ?? '';
+
+    const wanted = useSetting('region') ?? getLocales()[0].regionCode ?? '';
     const region = hasChart(wanted) ? wanted : FALLBACK_REGION;
     const recent = useSetting('recentRegions').filter(hasChart);
 

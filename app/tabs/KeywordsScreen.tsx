@@ -12,7 +12,8 @@ import StatusView from '@/components/ui/StatusView';
 import { useCopy } from '@/hooks/useCopy';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useKeywords } from '@/hooks/useKeywords';
-import type { ListRow, RankedVideo } from '@/lib/utils/rankedRows';
+import { useOpenVideo } from '@/hooks/useOpenVideo';
+import type { ListRow } from '@/lib/utils/rankedRows';
 import { searchUrl } from '@/lib/utils/searchTerms';
 
 const EMPTY = {
@@ -28,8 +29,7 @@ export default function KeywordsScreen(): ReactNode {
     const { copyTag, copyKeyword } = useCopy();
     const goTo = useGoTo();
 
-    const openVideo = (video: RankedVideo): void =>
-        record && goTo.tags({ ...video, fetchedAt: record.fetchedAt, sample: record.sample });
+    const openVideo = useOpenVideo(record);
     const renderRow = (row: ListRow): ReactNode => (
         <ListRowView
             row={row}

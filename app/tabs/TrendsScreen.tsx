@@ -14,10 +14,10 @@ import TrendsViewIntro from '@/components/trends/TrendsViewIntro';
 import { usePalette } from '@/context/look';
 import { YOUTUBE_CHARTS_URL } from '@/data/notices';
 import { useCopy } from '@/hooks/useCopy';
-import { useGoTo } from '@/hooks/useGoTo';
 import { useManualRefresh } from '@/hooks/useManualRefresh';
+import { useOpenVideo } from '@/hooks/useOpenVideo';
 import { useTrends } from '@/hooks/useTrends';
-import type { ListRow, RankedVideo } from '@/lib/utils/rankedRows';
+import type { ListRow } from '@/lib/utils/rankedRows';
 
 export default function TrendsScreen(): ReactNode {
     const trends = useTrends();
@@ -26,10 +26,8 @@ export default function TrendsScreen(): ReactNode {
     const { isRefreshing, refresh } = useManualRefresh(chart, otherChart);
     const { copyTag, copyTags } = useCopy();
     const { link } = usePalette();
-    const goTo = useGoTo();
 
-    const openVideo = (video: RankedVideo): void =>
-        record && goTo.tags({ ...video, fetchedAt: record.fetchedAt, sample: record.sample });
+    const openVideo = useOpenVideo(record);
     const renderRow = (row: ListRow): ReactNode => (
         <ListRowView
             row={row}
@@ -44,6 +42,7 @@ export default function TrendsScreen(): ReactNode {
         <PageFrame>
             <RowList
                 rows={rows}
+                contentKey={[record?.region, record?.category, view, length, trends.compareBy, trends.part].join()}
                 renderRow={renderRow}
                 refreshControl={
                     <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={link} colors={[link]} />

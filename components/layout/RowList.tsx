@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { KEYBOARD_BEHAVIOUR } from '@/components/ui/keyboardBehaviour';
@@ -18,9 +18,12 @@ interface RowListProps<T> extends Pick<FlashListProps<T>, 'onEndReached' | 'refr
     footer?: ReactNode;
     /** The list returns to its top whenever this changes. */
     topKey?: unknown;
+    /** When this changes, the rows that fit under the header are painted before the rest are laid out. */
+    contentKey?: string;
 }
 
 const DRAW_DISTANCE = 200;
+const FIRST_FRAME_ROWS = 5;
 const KEEP_POSITION = { disabled: true };
 const keyOf = (row: Row): string => row.key;
 const kindOf = (row: Row): string | undefined => row.kind;
@@ -32,9 +35,11 @@ export default function RowList<T extends Row>({
     children,
     footer,
     topKey,
+    contentKey,
     ...list
 }: RowListProps<T>): ReactNode {
     const ref = useRef<FlashListRef<T>>(null);
+    const isSettled = useDeferredValue(contentKey) === contentKey;
     useScrollToTop(ref);
     useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [topKey]);
 
@@ -43,7 +48,7 @@ export default function RowList<T extends Row>({
             {...list}
             {...KEYBOARD_BEHAVIOUR}
             ref={ref}
-            data={rows}
+            data={isSettled ? rows : rows.slice(0, FIRST_FRAME_ROWS)}
             drawDistance={DRAW_DISTANCE}
             keyExtractor={keyOf}
             getItemType={kindOf}

@@ -6,7 +6,7 @@ import Notice from '@/components/ui/Notice';
 import SkeletonRows from '@/components/ui/SkeletonRows';
 import StatusView from '@/components/ui/StatusView';
 import { FAILURE_COPY, OFFLINE_WITH_DATA } from '@/data/lookupMessages';
-import { showDate, showTime } from '@/lib/utils/dates';
+import { showDate } from '@/lib/utils/dates';
 import type { FailureKind, LookupStatus, LookupSubject } from '@/types/lookup.types';
 
 const ICONS: Partial<Record<FailureKind, GlyphName>> = {
@@ -58,7 +58,7 @@ export default function LookupStatusView({ status, skeletonRows = 2, about }: Lo
             {savedCopyAt && (
                 <Notice
                     icon={failure ? icon : 'time-outline'}
-                    title={`${prefix}Showing a saved copy, ${showDate(savedCopyAt)} ${showTime(savedCopyAt)}`}
+                    title={`${prefix}Showing a saved copy, ${showDate(savedCopyAt)}`}
                     detail={failure === 'offline' ? OFFLINE_WITH_DATA : failure && titleOf(failure, subject)}
                 >
                     {failure && <ActionButton kind="link" label="Retry" onPress={refresh} />}

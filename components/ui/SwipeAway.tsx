@@ -30,7 +30,7 @@ export default function SwipeAway({ onSwiped, children }: SwipeAwayProps): React
 
     return (
         <GestureHandlerRootView style={{ flexGrow: 1 }}>
-            <View className="web:[&_*]:!touch-pan-y">
+            <View className="web:[&_*]:![touch-action:pan-y]">
                 <Swipeable
                     ref={row}
                     rightThreshold={THRESHOLD}
