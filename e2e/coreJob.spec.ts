@@ -1,0 +1,120 @@
+import { expect, test } from '@/e2e/support/fixtures';
+
+const BREAD_TAGS =
+    'sourdough, sourdough bread, sourdough for beginners, bread recipe, sourdough starter, no knead bread, ' +
+    'dutch oven bread, artisan bread, bread baking, how to score bread, baking tips, baking for beginners, ' +
+    'crumb and kettle, baking, home baking';
+
+test('a shared link becomes copied tags and an estimate that survives a reload', async ({ app, page, youtube }) => {
+    await app.writeClipboard('Watch this https://youtu.be/sampleBread?si=abc tonight');
+    await app.tap('Paste');
+    await expect(app.button('Copy all tags')).toBeInViewport({ ratio: 1 });
+    await app.tap('Copy all tags');
+    await expect.poll(app.readClipboard).toBe(BREAD_TAGS);
+
+    await app.tap('Send views to Calculator');
+    await expect(app.field('Views')).toHaveValue(/^1,?284,?503$/);
+    await expect(app.all('revenue')).toHaveText('$1,926.75');
+    await app.field('Label').fill('Sponsor quote');
+    await app.tap('Save');
+    await expect(app.text('Saved to History')).toBeVisible();
+
+    await page.reload();
+    await app.all('recent-row').tap();
+    await expect(app.all('tag-chip')).toHaveText(BREAD_TAGS.split(', '));
+    await app.openMore('History');
+    await expect(app.text('Today')).toBeVisible();
+    await expect(app.all('history-row')).toContainText(/Sponsor quote.*\$1,926\.75/);
+    expect(youtube.calls()).toHaveLength(1);
+});
+
+test('a tag copies alone', async ({ app }) => {
+    await app.extract('sampleBread');
+    await app.tap('no knead bread');
+    await expect.poll(app.readClipboard).toBe('no knead bread');
+});
+
+test('a refused clipboard leaves the field alone', async ({ app, context }) => {
+    await context.clearPermissions();
+    await context.grantPermissions([]);
+    await app.field('Video link').fill('youtu.be/half');
+    await app.tap('Paste');
+    await expect(app.text(/^Nothing to paste/)).toBeVisible();
+    await expect(app.field('Video link')).toHaveValue('youtu.be/half');
+});
+
+test('the keyboard alone does the job, and never lands on a hidden tab', async ({ app, page }) => {
+    await app.field('Video link').fill('sampleBread');
+    await page.keyboard.press('Enter');
+    await app.button('Send views to Calculator').press('Enter');
+    await expect(app.all('revenue')).toHaveText('$1,926.75');
+
+    await app.field('Views').focus();
+    await page.keyboard.press('Shift+Tab');
+    await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
+});
+
+test('the full-screen ad comes on a tab change after three lookups, and not again after a reload', async ({
+    app,
+    page,
+}) => {
+    async function lookUpThree() {
+        for (const [videoId, tagCount] of [
+            ['sampleBread', 15],
+            ['sampleNoTag', 0],
+            ['sampleShort', 9],
+        ]) {
+            await app.extract(videoId);
+            await expect(app.all('tag-chip')).toHaveCount(tagCount);
+        }
+        await app.goTo('Calculator');
+    }
+
+    await lookUpThree();
+    await app.tap('Close ad');
+    await app.saveEstimate('250000', 'After the ad');
+
+    await page.reload();
+    await lookUpThree();
+    await app.saveEstimate('250000', 'With no ad');
+    await expect(app.button('Close ad')).toBeHidden();
+});
+
+test('the chosen theme overrides the system’s and survives a reload', async ({ app, page }) => {
+    await app.openMore('Settings');
+    await app.radio('Dark').tap();
+    await expect(app.field('Default RPM')).toHaveCSS('color', 'rgb(255, 255, 255)');
+    await page.reload();
+    await expect(app.text('See any video’s exact tags')).toHaveCSS('color', 'rgb(255, 255, 255)');
+});
+
+test.describe('without a key', () => {
+    test.use({ hasKey: false });
+
+    test('a sample is labelled, and its tags copy without scrolling', async ({ app, youtube }) => {
+        await app.tap(/^Sourdough Bread for Beginners/);
+        await expect(app.button('Copy all tags')).toBeInViewport({ ratio: 1 });
+        await expect(app.text('Sample data')).toBeInViewport();
+        await app.tap('Copy all tags');
+        await expect.poll(app.readClipboard).toBe(BREAD_TAGS);
+        expect(youtube.calls()).toEqual([]);
+    });
+
+    test('any other video needs a key', async ({ app }) => {
+        await app.extract('unknownVid0');
+        await expect(app.text('This lookup needs an API key')).toBeVisible();
+        await expect(app.all('tag-chip')).toHaveCount(0);
+    });
+
+    test('a sample does not pass for real once there is a key', async ({ app, page, backend, youtube }) => {
+        await app.extract('sampleBread');
+        await expect(app.all('recent-row')).toContainText('Sample data');
+
+        youtube.set({ removed: ['sampleBread'] });
+        await backend.restart({ hasKey: true });
+        await page.reload();
+        await app.extract('sampleBread');
+        await expect(app.text('Video not found or not public')).toBeVisible();
+        await expect(app.all('recent-row')).toHaveCount(0);
+    });
+});
