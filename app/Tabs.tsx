@@ -52,7 +52,7 @@ export default function Tabs(): ReactNode {
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { ...font, fontSize: 12, lineHeight: 16, marginHorizontal: -5 },
+        tabBarLabelStyle: { ...font, fontSize: 12, lineHeight: 16, marginHorizontal: -5, maxWidth: '120%' },
         tabBarStyle: { height: BAR_HEIGHT + bottom },
     });
 

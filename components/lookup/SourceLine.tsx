@@ -24,7 +24,7 @@ export default function SourceLine({ record, url, children }: SourceLineProps): 
                 {!record.sample && (
                     <TextLink label="Data from YouTube" icon="open-outline" onPress={() => openExternal(url)} />
                 )}
-                <Typography variant="caption" tone="muted">
+                <Typography variant="caption" tone="muted" className="py-2">
                     {`${record.sample ? 'Made up, ' : ''}as of ${showMoment(record.fetchedAt, today)}`}
                 </Typography>
             </View>

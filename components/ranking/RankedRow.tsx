@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import ViewsAndDate from '@/components/lookup/ViewsAndDate';
 import MoveMark from '@/components/ranking/MoveMark';
 import Card from '@/components/ui/Card';
 import Picture from '@/components/ui/Picture';
 import Typography from '@/components/ui/Typography';
-import { showDate } from '@/lib/utils/dates';
-import { showCountOf, showDuration } from '@/lib/utils/figures';
+import { showDuration } from '@/lib/utils/figures';
 import type { RankedVideo, VideoListRow } from '@/lib/utils/rankedRows';
 
 interface RankedRowProps extends Pick<VideoListRow, 'video' | 'move' | 'note'> {
@@ -48,10 +48,7 @@ export default function RankedRow({ video, move, note, testID, onOpen }: RankedR
                 <Typography variant="caption" tone="muted" numberOfLines={1} className="text-left">
                     {video.channelTitle}
                 </Typography>
-                <Typography
-                    variant="caption"
-                    tone="muted"
-                >{`${showCountOf(video.viewCount, 'view')} · ${showDate(video.publishedAt)}`}</Typography>
+                <ViewsAndDate video={video} />
                 {note && (
                     <Typography variant="badge" tone="link">
                         {note}

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import SourceLine from '@/components/lookup/SourceLine';
+import ViewsAndDate from '@/components/lookup/ViewsAndDate';
 import Card from '@/components/ui/Card';
 import GlyphButton from '@/components/ui/GlyphButton';
 import Picture from '@/components/ui/Picture';
 import Typography from '@/components/ui/Typography';
-import { showDate } from '@/lib/utils/dates';
-import { showCountOf } from '@/lib/utils/figures';
 import { watchUrl } from '@/lib/utils/videoLinks';
 import type { VideoPreview } from '@/types/video.types';
 
@@ -29,9 +28,7 @@ export default function VideoCard({ video, isFetching, onRefresh }: VideoCardPro
                     <Typography variant="caption" tone="muted" numberOfLines={1}>
                         {video.channelTitle}
                     </Typography>
-                    <Typography variant="caption" tone="muted">
-                        {`${showCountOf(video.viewCount, 'view')} · ${showDate(video.publishedAt)}`}
-                    </Typography>
+                    <ViewsAndDate video={video} />
                 </View>
             </View>
             <SourceLine record={video} url={watchUrl(video.videoId)}>
