@@ -1,0 +1,169 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { LINK_PROBLEMS } from '@/data/inputMessages';
+import { device } from '@/testing/device';
+import { launchApp } from '@/testing/launchApp';
+import { BREAD, CAKE, linkTo, videoOf } from '@/testing/records';
+import { control, extract, field, happen, submit, tap, tapText, texts } from '@/testing/user';
+
+describe('Paste', () => {
+    test('acceptance 5: a pasted short link shows the video and its tags at once', async () => {
+        await launchApp();
+        device.clipboard = linkTo(BREAD);
+        await tap('Paste');
+
+        expect(screen.getByRole('heading', { name: BREAD.title })).toBeOnTheScreen();
+        expect(screen.getByText('1,234,567 views · 14 Mar 2026')).toBeOnTheScreen();
+        expect(screen.getByText(/Flour, water and salt/)).toBeOnTheScreen();
+        expect(texts('tag-chip')).toEqual(BREAD.tags);
+        expect(screen.getByText('3 tags')).toBeOnTheScreen();
+    });
+
+    test('acceptance 7: "hello world" gets an inline error and makes no request', async () => {
+        const { api } = await launchApp();
+        device.clipboard = 'hello world';
+        await tap('Paste');
+
+        expect(texts('field-error')).toEqual([LINK_PROBLEMS.notLink]);
+        expect(field('Video link')).toHaveDisplayValue('hello world');
+        expect(api.calls).toEqual([]);
+    });
+
+    test('lifts the link out of share text', async () => {
+        await launchApp();
+        device.clipboard = `Watch this!\n${linkTo(BREAD)}?si=abc via YouTube`;
+        await tap('Paste');
+
+        expect(texts('tag-chip')).toEqual(BREAD.tags);
+    });
+
+    test.each([
+        ['empty', { clipboard: ' \n' }],
+        ['denied', { clipboard: linkTo(CAKE), allowsClipboard: false }],
+    ])('leaves the field and the card alone when it is %s', async (_, clipboard) => {
+        await launchApp();
+        await extract(BREAD);
+        Object.assign(device, clipboard);
+        await tap('Paste');
+
+        expect(screen.getByText(/Nothing to paste/)).toBeOnTheScreen();
+        expect(field('Video link')).toHaveDisplayValue(linkTo(BREAD));
+        expect(texts('tag-chip')).toEqual(BREAD.tags);
+    });
+});
+
+describe('the card', () => {
+    test('copies all the tags, or one, and counts characters as YouTube does', async () => {
+        await launchApp();
+        await extract(BREAD);
+        expect(screen.getByText('27 of 500 characters')).toBeOnTheScreen();
+
+        await tap('Copy all tags');
+        expect(device.clipboard).toBe('Sourdough, bread recipe, パン');
+        expect(screen.getByText('Copied 3 tags')).toBeOnTheScreen();
+
+        await tap('bread recipe');
+        expect(device.clipboard).toBe('bread recipe');
+    });
+
+    test('does not claim a copy that the clipboard refused', async () => {
+        await launchApp();
+        await extract(BREAD);
+        device.allowsClipboard = false;
+        await tap('Copy all tags');
+
+        expect(screen.getByText(/^Could not copy/)).toBeOnTheScreen();
+    });
+
+    test('says that there are no tags, and sends no views that are missing', async () => {
+        const bare = videoOf('bare0000001', { viewCount: undefined });
+        await launchApp('Tags', { backend: { videos: [bare] } });
+        await extract(bare);
+
+        expect(screen.getByText('This video has no tags')).toBeOnTheScreen();
+        expect(screen.getByText(/^— views/)).toBeOnTheScreen();
+        expect(control('Send views to Calculator')).toBeDisabled();
+    });
+
+    test.each([
+        [1234567, '$1,851.85'],
+        [0, '$0.00'],
+    ])('sends %i views to the calculator', async (viewCount, revenue) => {
+        await launchApp('Tags', { backend: { videos: [{ ...BREAD, viewCount }] } });
+        await extract(BREAD);
+        await tap('Send views to Calculator');
+
+        expect(texts('revenue')).toEqual([revenue]);
+    });
+
+    test('expands the description, and opens the video on YouTube', async () => {
+        const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+        await launchApp();
+        await extract(BREAD);
+        await tap('Description');
+        await tap('Data from YouTube');
+
+        expect(control('Description')).toBeExpanded();
+        expect(openURL).toHaveBeenCalledWith(`https://www.youtube.com/watch?v=${BREAD.videoId}`);
+    });
+
+    test('takes "constructor" as a video ID and as a tag, also from storage', async () => {
+        const video = videoOf('constructor', { tags: ['constructor', '__proto__', '<b>bold</b>'] });
+        const app = await launchApp('Tags', { backend: { videos: [video] } });
+        await submit('Video link', 'constructor', 'Extract');
+        await app.restart();
+        await tapText(video.title);
+
+        expect(texts('tag-chip')).toEqual(video.tags);
+        expect(app.api.calls).toEqual([['video', 'constructor']]);
+    });
+});
+
+describe('the field', () => {
+    test.each([
+        ['', LINK_PROBLEMS.empty],
+        ['https://www.youtube.com/playlist?list=PL0123456789', LINK_PROBLEMS.playlist],
+        ['https://www.youtube.com/@crumb', LINK_PROBLEMS.channel],
+    ])('names what is wrong with "%s", keeps it and shows no earlier tags', async (text, message) => {
+        const { api } = await launchApp();
+        await extract(BREAD);
+        await submit('Video link', text, 'Extract');
+
+        expect(texts('field-error')).toEqual([message]);
+        expect(field('Video link')).toHaveDisplayValue(text);
+        expect(texts('tag-chip')).toEqual([]);
+        expect(api.calls).toHaveLength(1);
+    });
+
+    test('is emptied by Clear, along with the card', async () => {
+        await launchApp();
+        await extract(BREAD);
+        await tap('Clear');
+
+        expect(field('Video link')).toHaveDisplayValue('');
+        expect(texts('tag-chip')).toEqual([]);
+    });
+});
+
+describe('a slow reply', () => {
+    test('shows a skeleton, not the last video', async () => {
+        const { api } = await launchApp();
+        await extract(BREAD);
+        api.hold('video');
+        await extract(CAKE);
+
+        expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+        expect(texts('tag-chip')).toEqual([]);
+    });
+
+    test('never replaces the reply to a later request', async () => {
+        const { api } = await launchApp();
+        const release = api.hold('video', BREAD.videoId);
+        await extract(BREAD);
+        await extract(CAKE);
+        await happen(release);
+
+        expect(texts('tag-chip')).toEqual(CAKE.tags);
+    });
+});

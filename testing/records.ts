@@ -1,0 +1,89 @@
+/** Wednesday 6 January 2027, noon on the phone's clock. */
+export const NOW = new Date(2027, 0, 6, 12).getTime();
+
+export const ago = (ms) => new Date(Date.now() - ms).toISOString();
+
+export const linkTo = ({ videoId }) => `https://youtu.be/${videoId}`;
+
+const SIZES = { default: [120, 90], medium: [320, 180], high: [480, 360], maxres: [1280, 720] };
+
+export const pictureUrl = (videoId, key) => `https://pictures.invalid/${videoId}/${SIZES[key].join('x')}.jpg`;
+
+const facts = (videoId) => ({
+    videoId,
+    title: `Title of ${videoId}`,
+    channelTitle: 'Crumb Kitchen',
+    channelId: 'UCcrumb',
+    tags: [],
+    viewCount: 1200,
+    publishedAt: '2026-03-14T15:00:00Z',
+});
+
+export const videoOf = (videoId, fields = {}) => ({
+    ...facts(videoId),
+    description: `About ${videoId}`,
+    thumbnails: Object.entries(SIZES).map(([key, [width, height]]) => ({
+        key,
+        url: pictureUrl(videoId, key),
+        width,
+        height,
+    })),
+    ...fields,
+});
+
+/** A chart's rows, ranked in the order given. Each is a video ID, or an ID and the fields that matter. */
+export const itemsOf = (rows) =>
+    rows.map((row, index) => {
+        const [videoId, fields] = [row].flat();
+        return { ...facts(videoId), rank: index + 1, categoryId: '20', durationSeconds: 600, live: false, ...fields };
+    });
+
+export const chartOf = (rows, fields = {}) => ({
+    region: 'US',
+    category: null,
+    items: itemsOf(rows),
+    fetchedAt: ago(0),
+    ...fields,
+});
+
+export const numbered = (stem, count) => Array.from({ length: count }, (_, index) => `${stem}${index + 1}`);
+
+export const BREAD = videoOf('bread000001', {
+    title: 'Sourdough for beginners',
+    description: 'Flour, water and salt.\nNothing else.',
+    tags: ['Sourdough', 'bread recipe', 'パン'],
+    viewCount: 1234567,
+});
+
+export const CAKE = videoOf('cake0000001', {
+    title: 'A lemon cake',
+    channelTitle: 'Sweet Tooth',
+    channelId: 'UCsweet',
+    tags: ['cake', 'sourdough'],
+    viewCount: 5000,
+});
+
+export const CRUMB_CHANNEL = {
+    channelId: 'UCcrumb',
+    handle: '@crumb',
+    title: 'Crumb Kitchen',
+    description: 'Bread every Friday.',
+    subscriberCount: 48200,
+    hiddenSubscribers: false,
+    viewCount: 9100000,
+    videoCount: 212,
+    publishedAt: '2019-05-02T15:00:00Z',
+};
+
+export const US_ROWS = [
+    ['usgame00001', { title: 'Speedrun', channelId: 'UCa', tags: ['Gaming', 'speedrun'], durationSeconds: 3725 }],
+    [
+        'worldsong01',
+        { title: 'World song', channelId: 'UCb', tags: ['gaming', 'music'], categoryId: '10', durationSeconds: 180 },
+    ],
+    ['uslive00001', { title: 'Launch stream', channelId: 'UCa', tags: ['speedrun'], durationSeconds: 0, live: true }],
+];
+
+export const JP_ROWS = [US_ROWS[1], ['jpramen0001', { title: 'ラーメン', channelId: 'UCc', tags: ['ramen'] }]];
+
+export const ESTIMATE = { views: 250000, rpm: '1.5', revenue: '375.00' };
