@@ -27,6 +27,8 @@ test.describe('with a key', () => {
         const newCount = now.filter((title) => !before.includes(title)).length;
         await expect(app.text(new RegExp(`^${newCount} of ${now.length} are new since`))).toBeInViewport();
         await expectThreeRowsInView(app);
+        // The Tab key and screen readers follow the document's order.
+        for (const position of [0, 1, 2]) await expect(app.all('trend-row').nth(position)).toContainText(now[position]);
     });
 
     test('the region sheet searches by code, and the choice and recents survive a reload', async ({ app, page }) => {

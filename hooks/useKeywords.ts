@@ -22,9 +22,9 @@ function rankingRows(videos: readonly VideoLookup[], openKey: string | undefined
     }));
     const tags = tagRows(countTags(ranked), openKey, (count) => describeUsage(count, ranked.length));
     return [
-        { kind: 'heading', key: 'ranking', text: 'Ranking now' },
+        { kind: 'heading', text: 'Ranking now' },
         ...ranked.map((video) => videoRow(video)),
-        { kind: 'heading', key: 'tags', text: tags.length ? 'Shared tags' : 'None of these videos has tags' },
+        { kind: 'heading', text: tags.length ? 'Shared tags' : 'None of these videos has tags' },
         ...tags,
     ];
 }

@@ -5,11 +5,6 @@ import { View } from 'react-native';
 
 import { KEYBOARD_BEHAVIOUR } from '@/components/ui/keyboardBehaviour';
 
-interface Row {
-    key: string;
-    kind?: string;
-}
-
 interface RowListProps<T> extends Pick<FlashListProps<T>, 'onEndReached' | 'refreshControl'> {
     rows: readonly T[];
     renderRow: (row: T) => ReactNode;
@@ -25,11 +20,13 @@ interface RowListProps<T> extends Pick<FlashListProps<T>, 'onEndReached' | 'refr
 const DRAW_DISTANCE = 200;
 const FIRST_FRAME_ROWS = 5;
 const KEEP_POSITION = { disabled: true };
-const keyOf = (row: Row): string => row.key;
-const kindOf = (row: Row): string | undefined => row.kind;
+// Cells stay where they are when rows change places. Keyed by row, they would keep their old order in a browser's
+// document, which is the order that the Tab key and a screen reader follow.
+const keyOf = (_: object, position: number): string => String(position);
+const kindOf = (row: object): string | undefined => ('kind' in row ? String(row.kind) : undefined);
 
 /** The scrolling body of a page whose list can be long. */
-export default function RowList<T extends Row>({
+export default function RowList<T extends object>({
     rows,
     renderRow,
     children,

@@ -36,7 +36,7 @@ export default function ActionButton(props: ActionButtonProps): ReactNode {
             aria-busy={busy}
             accessibilityHint={hint}
             disabled={disabled}
-            onPress={() => onPress()}
+            onPress={() => void onPress()}
             className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-xl border py-1.5 active:opacity-70 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
         >
             {busy ? (

@@ -31,7 +31,7 @@ export default function GlyphButton({
             aria-label={label}
             aria-busy={busy}
             accessibilityHint={hint}
-            onPress={() => onPress()}
+            onPress={() => void onPress()}
             className={`min-h-11 w-11 items-center justify-center rounded-xl active:opacity-60 ${className}`}
         >
             {busy ? <ActivityIndicator aria-hidden color={palette[tone]} /> : <Glyph name={icon} tone={tone} />}

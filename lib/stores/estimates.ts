@@ -92,10 +92,12 @@ export function createEstimatesStore(makeRoom: () => Promise<boolean>): Estimate
     return {
         state,
         readMore: () =>
-            enqueue(readPage).then(
-                () => state.setState({ status: 'open' }),
-                () => state.setState({ status: 'failed' }),
-            ),
+            enqueue(async () => {
+                // A list asks whenever it is redrawn at its end, so a change of state here would have it ask for ever.
+                if (unreadKeys?.length === 0 && state.getState().status === 'open') return;
+                await readPage();
+                state.setState({ status: 'open' });
+            }).catch(() => state.setState((now) => (now.status === 'failed' ? now : { status: 'failed' }))),
         save: (values, original) =>
             enqueue(() => {
                 // Two saves within one tick of a coarse clock still keep their order.

@@ -1,8 +1,7 @@
 import { showDayHeading } from '@/lib/utils/dates';
 import type { Calculation } from '@/types/calculation.types';
 
-export type HistoryRow =
-    { kind: 'day'; key: string; heading: string } | { kind: 'estimate'; key: string; calculation: Calculation };
+export type HistoryRow = { kind: 'day'; heading: string } | { kind: 'estimate'; calculation: Calculation };
 
 /** Calculations, already newest first, with a heading before each local day. */
 export function groupByDay(calculations: readonly Calculation[], today: number): HistoryRow[] {
@@ -10,8 +9,8 @@ export function groupByDay(calculations: readonly Calculation[], today: number):
     let lastHeading: string | undefined;
     for (const calculation of calculations) {
         const heading = showDayHeading(calculation.createdAt, today);
-        if (heading !== lastHeading) rows.push({ kind: 'day', key: heading, heading });
-        rows.push({ kind: 'estimate', key: calculation.id, calculation });
+        if (heading !== lastHeading) rows.push({ kind: 'day', heading });
+        rows.push({ kind: 'estimate', calculation });
         lastHeading = heading;
     }
     return rows;

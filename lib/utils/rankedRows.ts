@@ -8,7 +8,6 @@ export type RankedVideo = VideoFacts & Pick<TrendItem, 'rank' | 'thumbUrl'> & Pa
 
 export interface VideoListRow {
     kind: 'video';
-    key: string;
     video: RankedVideo;
     move?: Move;
     note?: string;
@@ -16,7 +15,6 @@ export interface VideoListRow {
 
 export interface TagListRow {
     kind: 'tag';
-    key: string;
     count: TagCount<RankedVideo>;
     usage: string;
     /** How much of its bar to fill, from 0 to 1. */
@@ -25,11 +23,10 @@ export interface TagListRow {
 }
 
 /** A row of the lists in Trends and Keywords. */
-export type ListRow = VideoListRow | TagListRow | { kind: 'heading'; key: string; text: string };
+export type ListRow = VideoListRow | TagListRow | { kind: 'heading'; text: string };
 
 export const videoRow = (video: RankedVideo, extra?: Pick<VideoListRow, 'move' | 'note'>): VideoListRow => ({
     kind: 'video',
-    key: `video ${video.videoId}`,
     video,
     ...extra,
 });
@@ -46,7 +43,6 @@ export function tagRows(
     const most = Math.max(...counts.map(({ videos }) => videos.length));
     return counts.map((count) => ({
         kind: 'tag',
-        key: `tag ${count.key}`,
         count,
         usage: usageOf(count),
         share: count.videos.length / most,

@@ -13,7 +13,7 @@ export function listSharedTags(videos: readonly RankedVideo[], openKey: string |
     const all = tagRows(countTags(videos), openKey, (count) => describeUsage(count, videos.length));
     const shared = all.filter(({ count }) => count.channelCount > 1);
     const lone = all.filter(({ count }) => count.channelCount === 1);
-    const heading: ListRow[] = lone.length ? [{ kind: 'heading', key: 'lone', text: 'Used by one channel only' }] : [];
+    const heading: ListRow[] = lone.length ? [{ kind: 'heading', text: 'Used by one channel only' }] : [];
     return {
         rows: [...shared, ...heading, ...lone],
         topTags: leadingTagsThatFit([...shared, ...lone].map(({ count }) => count.tag)),

@@ -1,0 +1,181 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { DAY_MS, SECOND_MS } from '@/config/limits';
+import { RPM_PROBLEMS, VIEWS_PROBLEMS } from '@/data/inputMessages';
+import { launchApp } from '@/testing/launchApp';
+import { BREAD } from '@/testing/records';
+import { storage } from '@/testing/storage';
+import {
+    all,
+    control,
+    doubleTap,
+    extract,
+    field,
+    open,
+    saveEstimate,
+    tap,
+    tapText,
+    texts,
+    type,
+    wait,
+} from '@/testing/user';
+
+const savedViews = () => storage.keys('estimate:').map((key) => JSON.parse(storage.values.get(key)).data.views);
+
+async function editSavedEstimate() {
+    await launchApp('Calculator');
+    await saveEstimate('1000', 'Old');
+    await open('History');
+    await tapText('Old');
+    expect(screen.getByText('Editing a saved estimate')).toBeOnTheScreen();
+}
+
+describe('typing', () => {
+    test('half a number turns Save off without scolding, until the field is left', async () => {
+        await launchApp('Calculator');
+        await type('Views', '1,');
+        await wait(5 * SECOND_MS);
+        expect([texts('field-error'), texts('revenue')]).toEqual([[], ['—']]);
+        expect(control('Save')).toBeDisabled();
+        await fireEvent(field('Views'), 'blur');
+        expect(texts('field-error')).toEqual([VIEWS_PROBLEMS.notWhole]);
+    });
+
+    test('what has two readings gets its message, and stays as typed', async () => {
+        await launchApp('Calculator');
+        await type('Views', '1,5');
+        await type('RPM', '1,500');
+        await wait(SECOND_MS);
+        expect(texts('field-error')).toEqual([VIEWS_PROBLEMS.notWhole, RPM_PROBLEMS.twoReadings]);
+        expect(field('RPM')).toHaveDisplayValue('1,500');
+    });
+});
+
+describe('saving', () => {
+    test('a double tap stores one record', async () => {
+        await launchApp('Calculator');
+        await type('Views', '1000');
+        await doubleTap('Save');
+        await tap('Save');
+        expect(savedViews()).toEqual([1000]);
+    });
+
+    test('a failed write says so, keeps the values and can be tried again', async () => {
+        await launchApp('Calculator');
+        storage.fill();
+        await saveEstimate('1000', 'Quote');
+        expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+        expect(field('Label')).toHaveDisplayValue('Quote');
+        storage.mend();
+        await tap('Save');
+        expect(savedViews()).toEqual([1000]);
+    });
+
+    test('a new default RPM starts new estimates and leaves saved ones alone', async () => {
+        await launchApp('Calculator');
+        await saveEstimate('1000');
+        await open('Settings');
+        await type('Default RPM', '4,25');
+        await open('Calculator');
+        expect(field('RPM')).toHaveDisplayValue('4.25');
+        await open('History');
+        expect(texts('history-row')).toEqual([expect.stringContaining('RPM $1.50')]);
+    });
+
+    test('a default RPM that turns invalid leaves nothing of the typing behind', async () => {
+        const app = await launchApp('Settings');
+        for (const text of ['2', '2,5', '2,50', '2,500']) await type('Default RPM', text);
+        await app.restart('Calculator');
+        expect(field('RPM')).toHaveDisplayValue('1.5');
+    });
+});
+
+describe('editing', () => {
+    test('updates the same record, and the next save is a new one', async () => {
+        await editSavedEstimate();
+        await saveEstimate('2000');
+        expect(savedViews()).toEqual([2000]);
+        await wait(SECOND_MS);
+        await saveEstimate('3000');
+        expect(savedViews()).toEqual([2000, 3000]);
+    });
+
+    test('gives back the unsaved estimate that it interrupted', async () => {
+        await launchApp('Calculator');
+        await saveEstimate('1000', 'Old');
+        await type('Views', '9000');
+        await open('History');
+        await tapText('Old');
+        await doubleTap('Save');
+        expect(savedViews()).toEqual([1000]);
+        await wait(SECOND_MS);
+        await tap('Save');
+        expect(savedViews()).toEqual([1000, 9000]);
+    });
+
+    test('ends when views are sent from Tags', async () => {
+        await editSavedEstimate();
+        await open('Tags');
+        await extract(BREAD);
+        await tap('Send views to Calculator');
+        await tap('Save');
+        expect(savedViews()).toEqual([1000, BREAD.viewCount]);
+    });
+
+    test('ends when its row is deleted', async () => {
+        await editSavedEstimate();
+        await open('History');
+        await tap('Delete');
+        await open('Calculator');
+        expect(screen.queryByText('Editing a saved estimate')).toBeNull();
+    });
+});
+
+describe('History', () => {
+    test('offers Undo for five seconds', async () => {
+        await launchApp('Calculator');
+        await saveEstimate('1000');
+        await open('History');
+        await tap('Delete');
+        await wait(4.5 * SECOND_MS);
+        expect(control('Undo')).toBeOnTheScreen();
+        await wait(0.5 * SECOND_MS);
+        expect(screen.queryByText('Undo')).toBeNull();
+    });
+
+    test('asks before Clear all, which also cancels a pending Undo', async () => {
+        await launchApp('Calculator');
+        await saveEstimate('1000');
+        await saveEstimate('2000');
+        await open('History');
+        await tap('Delete', all('history-row')[0]);
+        await tap('Clear all');
+        await tap('Cancel');
+        expect(savedViews()).toEqual([1000]);
+        await tap('Clear all');
+        await tap('Delete all');
+        expect(savedViews()).toEqual([]);
+        expect(screen.queryByText('Undo')).toBeNull();
+    });
+
+    test('turns Today into Yesterday while it is open', async () => {
+        await launchApp('Calculator');
+        await saveEstimate('1000');
+        await open('History');
+        jest.setSystemTime(Date.now() + DAY_MS / 2);
+        await wait(15 * SECOND_MS);
+        expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+    });
+
+    test('is untouched by Clear lookup cache, as are the settings', async () => {
+        await launchApp();
+        await extract(BREAD);
+        await tap('Send views to Calculator');
+        await tap('Save');
+        await open('Settings');
+        await tap('Dark');
+        await tap('Clear lookup cache');
+        expect([storage.keys('cache:'), savedViews()]).toEqual([[], [BREAD.viewCount]]);
+        expect(control('Dark')).toBeChecked();
+    });
+});

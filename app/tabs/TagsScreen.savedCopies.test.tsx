@@ -1,0 +1,188 @@
+import { screen } from '@testing-library/react-native';
+
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/config/limits';
+import { device } from '@/testing/device';
+import { launchApp } from '@/testing/launchApp';
+import { ago, BREAD, CAKE } from '@/testing/records';
+import { storage } from '@/testing/storage';
+import { extract, goOffline, goOnline, happen, open, tap, tapText, texts } from '@/testing/user';
+
+const SAVED_COPY = 'Showing a saved copy, 6 Jan 2027';
+const OFFLINE = "You're offline. Tags need a connection the first time.";
+const RETAGGED = { ...BREAD, tags: ['rye'] };
+
+/** The app opened again, this long after it looked up the bread video. */
+async function returnAfter(ms) {
+    const app = await launchApp();
+    await extract(BREAD);
+    await app.restart('Tags', ms);
+    app.api.calls = [];
+    return app;
+}
+
+describe('offline', () => {
+    test('acceptance 6: a saved video shows with its date, and a new one gets the offline message', async () => {
+        await returnAfter(2 * DAY_MS);
+        await goOffline();
+
+        await extract(BREAD);
+        expect(screen.getByText(SAVED_COPY)).toBeOnTheScreen();
+        expect(texts('tag-chip')).toEqual(BREAD.tags);
+
+        await extract(CAKE);
+        expect(screen.getByText(OFFLINE)).toBeOnTheScreen();
+        expect(texts('tag-chip')).toEqual([]);
+    });
+
+    test('finishes the lookup when the connection returns', async () => {
+        await launchApp();
+        await goOffline();
+        await extract(BREAD);
+        await goOnline();
+
+        expect(texts('tag-chip')).toEqual(BREAD.tags);
+        expect(screen.queryByText(/offline/)).toBeNull();
+    });
+
+    test('is not assumed when the phone cannot tell', async () => {
+        device.isConnected = null;
+        await launchApp();
+        await extract(BREAD);
+
+        expect(texts('tag-chip')).toEqual(BREAD.tags);
+        expect(screen.queryByText(/offline/)).toBeNull();
+    });
+});
+
+describe('a saved copy', () => {
+    test('under 24 hours old needs no request, until Refresh', async () => {
+        const { api } = await returnAfter(DAY_MS - MINUTE_MS);
+        api.videos = [RETAGGED];
+        await extract(BREAD);
+        expect(texts('tag-chip')).toEqual(BREAD.tags);
+        expect(api.calls).toEqual([]);
+
+        await tap('Refresh');
+        expect(texts('tag-chip')).toEqual(['rye']);
+    });
+
+    test.each([
+        ['over 24 hours old', DAY_MS + MINUTE_MS],
+        ['dated in the future', -HOUR_MS],
+    ])('%s shows at once and is then refreshed', async (_, ms) => {
+        const { api } = await returnAfter(ms);
+        api.videos = [RETAGGED];
+        const release = api.hold('video');
+        await extract(BREAD);
+        expect(texts('tag-chip')).toEqual(BREAD.tags);
+
+        await happen(release);
+        expect(texts('tag-chip')).toEqual(['rye']);
+        expect(screen.queryByText(/saved copy/)).toBeNull();
+        expect(api.calls).toHaveLength(1);
+    });
+
+    test.each([
+        ['timeout', 'The request timed out'],
+        ['quota', 'Daily lookup limit reached, try later'],
+        ['server', 'YouTube data is unavailable right now'],
+        ['badReply', 'The reply could not be read'],
+    ])('stays in view after a %s failure, beside the message and Retry', async (failure, message) => {
+        const { api } = await returnAfter(2 * DAY_MS);
+        api.failures = { video: failure };
+        await extract(BREAD);
+        expect(screen.getByText(SAVED_COPY)).toBeOnTheScreen();
+        expect(screen.getByText(message)).toBeOnTheScreen();
+        expect(texts('tag-chip')).toEqual(BREAD.tags);
+
+        api.failures = {};
+        await tap('Retry');
+        expect(screen.queryByText(/saved copy/)).toBeNull();
+    });
+
+    test('is removed once the backend says that the video is gone', async () => {
+        const { api } = await returnAfter(2 * DAY_MS);
+        api.videos = [];
+        await extract(BREAD);
+
+        expect(screen.getByText('Video not found or not public')).toBeOnTheScreen();
+        expect(texts('tag-chip')).toEqual([]);
+        expect(texts('recent-row')).toEqual([]);
+        expect(storage.keys(BREAD.videoId)).toEqual([]);
+    });
+
+    test('is gone from the phone after 30 days, without being asked for', async () => {
+        await returnAfter(31 * DAY_MS);
+
+        expect(texts('recent-row')).toEqual([]);
+        expect(storage.keys(BREAD.videoId)).toEqual([]);
+    });
+
+    test('is what an old record from the backend is called too', async () => {
+        await launchApp('Tags', { backend: { videos: [{ ...BREAD, fetchedAt: ago(3 * DAY_MS) }] } });
+        await extract(BREAD);
+
+        expect(screen.getByText('Showing a saved copy, 3 Jan 2027')).toBeOnTheScreen();
+    });
+
+    test('is not needed for a lookup to work', async () => {
+        Object.assign(storage, { failsReads: true, failsWrites: true });
+        await launchApp();
+        await extract(BREAD);
+
+        expect(texts('tag-chip')).toEqual(BREAD.tags);
+    });
+});
+
+test('recent lookups are listed last used first, and open without a request', async () => {
+    const { api } = await returnAfter(MINUTE_MS);
+    await extract(CAKE);
+    expect(texts('recent-row')).toEqual(['A lemon cake | Sweet Tooth', 'Sourdough for beginners | Crumb Kitchen']);
+
+    await tapText(BREAD.title);
+    expect(texts('tag-chip')).toEqual(BREAD.tags);
+    expect(texts('recent-row')[0]).toContain(BREAD.title);
+    expect(api.calls).toEqual([['video', CAKE.videoId]]);
+});
+
+describe('a backend without a key', () => {
+    const samples = { videos: [BREAD], handles: ['@crumb'], terms: ['baking'], regions: ['US', 'JP'] };
+    const backend = { samples, videos: [BREAD] };
+
+    test('has its samples offered and labelled, and never calls another video not found', async () => {
+        await launchApp('Tags', { backend });
+        await tap(BREAD.title);
+        expect(texts('tag-chip')).toEqual(BREAD.tags);
+        expect(screen.getByText('Sample data')).toBeOnTheScreen();
+        expect(screen.queryByText('Data from YouTube')).toBeNull();
+
+        await extract(CAKE);
+        expect(screen.getByText('This lookup needs an API key')).toBeOnTheScreen();
+    });
+
+    test.each([
+        ['Keywords', 'baking'],
+        ['Hashtags', 'baking'],
+        ['Thumbnails', BREAD.title],
+        ['Channel', '@crumb'],
+    ])('has its samples labelled in %s', async (screenName, offer) => {
+        await launchApp(screenName, { backend });
+        await tap(offer);
+
+        expect(screen.getByText('Sample data')).toBeOnTheScreen();
+        expect(screen.getByText(/^Made up/)).toBeOnTheScreen();
+    });
+
+    test('leaves no samples on the phone once it has a key', async () => {
+        const app = await launchApp('Tags', { backend });
+        await extract(BREAD);
+        await open('Trends');
+        expect(screen.getByText('Sample data')).toBeOnTheScreen();
+        expect(storage.keys(':cache:')).toHaveLength(2);
+
+        app.api.samples = undefined;
+        await app.restart();
+        expect(screen.queryByText(/Sample data/)).toBeNull();
+        expect(storage.keys(':cache:')).toEqual([]);
+    });
+});
