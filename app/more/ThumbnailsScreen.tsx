@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import Page from '@/components/layout/Page';
-import LookupHero from '@/components/lookup/LookupHero';
 import LookupIntro from '@/components/lookup/LookupIntro';
 import LookupStatusView from '@/components/lookup/LookupStatusView';
 import SourceLine from '@/components/lookup/SourceLine';
+import VideoLinkHero from '@/components/lookup/VideoLinkHero';
 import ThumbnailGrid from '@/components/thumbnails/ThumbnailGrid';
 import ActionButton from '@/components/ui/ActionButton';
 import Dialog from '@/components/ui/Dialog';
@@ -37,15 +37,7 @@ export default function ThumbnailsScreen({ route }: NativeStackScreenProps<MoreR
 
     return (
         <Page title="Thumbnails">
-            <LookupHero
-                label="Video link"
-                placeholder="youtube.com/watch?v=…"
-                icon="link-outline"
-                action="Extract"
-                inputMode="url"
-                field={field}
-                busy={lookup.isLoading}
-            />
+            <VideoLinkHero field={field} busy={lookup.isLoading} />
             <LookupStatusView status={lookup} />
             <LookupIntro typed={thumbnails} samples="videos" empty={EMPTY} />
             {video && sizes && (

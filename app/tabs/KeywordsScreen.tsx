@@ -2,18 +2,16 @@ import type { ReactNode } from 'react';
 
 import SuggestionsCard from '@/components/keywords/SuggestionsCard';
 import PageFrame from '@/components/layout/PageFrame';
-import RowList from '@/components/layout/RowList';
 import LookupHero from '@/components/lookup/LookupHero';
 import LookupIntro from '@/components/lookup/LookupIntro';
 import LookupStatusView from '@/components/lookup/LookupStatusView';
-import ListRowView from '@/components/ranking/ListRowView';
-import RankingFooter from '@/components/ranking/RankingFooter';
+import SourceLine from '@/components/lookup/SourceLine';
+import RankedList from '@/components/ranking/RankedList';
 import StatusView from '@/components/ui/StatusView';
 import { useCopy } from '@/hooks/useCopy';
 import { useGoTo } from '@/hooks/useGoTo';
 import { useKeywords } from '@/hooks/useKeywords';
 import { useOpenVideo } from '@/hooks/useOpenVideo';
-import type { ListRow } from '@/lib/utils/rankedRows';
 import { searchUrl } from '@/lib/utils/searchTerms';
 
 const EMPTY = {
@@ -30,22 +28,16 @@ export default function KeywordsScreen(): ReactNode {
     const goTo = useGoTo();
 
     const openVideo = useOpenVideo(record);
-    const renderRow = (row: ListRow): ReactNode => (
-        <ListRowView
-            row={row}
-            videoTestID="ranking-row"
-            onOpenVideo={openVideo}
-            onToggleTag={toggleTag}
-            onCopyTag={copyTag}
-        />
-    );
 
     return (
         <PageFrame>
-            <RowList
+            <RankedList
                 rows={rows}
-                renderRow={renderRow}
-                footer={record && <RankingFooter record={record} url={searchUrl(record.term)} />}
+                videoTestID="ranking-row"
+                onOpenVideo={openVideo}
+                onToggleTag={toggleTag}
+                onCopyTag={copyTag}
+                footer={record && <SourceLine record={record} url={searchUrl(record.term)} />}
             >
                 <LookupHero
                     label="Search term"
@@ -72,7 +64,7 @@ export default function KeywordsScreen(): ReactNode {
                         onMakeHashtags={(keyword) => goTo.more('Hashtags', { keyword })}
                     />
                 )}
-            </RowList>
+            </RankedList>
         </PageFrame>
     );
 }

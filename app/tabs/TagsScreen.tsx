@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import PageFrame from '@/components/layout/PageFrame';
 import RowList from '@/components/layout/RowList';
-import LookupHero from '@/components/lookup/LookupHero';
 import LookupIntro from '@/components/lookup/LookupIntro';
 import LookupStatusView from '@/components/lookup/LookupStatusView';
+import VideoLinkHero from '@/components/lookup/VideoLinkHero';
 import DescriptionCard from '@/components/tags/DescriptionCard';
 import RecentRow from '@/components/tags/RecentRow';
 import TagsCard from '@/components/tags/TagsCard';
@@ -40,15 +40,7 @@ export default function TagsScreen({ route }: BottomTabScreenProps<TabRoutes, 'T
                 renderRow={(entry) => <RecentRow entry={entry} onOpen={open} />}
                 topKey={tags.openCount}
             >
-                <LookupHero
-                    label="Video link"
-                    placeholder="youtube.com/watch?v=…"
-                    icon="link-outline"
-                    action="Extract"
-                    inputMode="url"
-                    field={field}
-                    busy={lookup.isLoading}
-                />
+                <VideoLinkHero field={field} busy={lookup.isLoading} />
                 <LookupStatusView status={lookup} />
                 <LookupIntro typed={tags} samples="videos" empty={recent?.length === 0 ? EMPTY : undefined} />
                 {video && (

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
 
 import PageFrame from '@/components/layout/PageFrame';
-import RowList from '@/components/layout/RowList';
 import LookupStatusView from '@/components/lookup/LookupStatusView';
 import SampleOffer from '@/components/lookup/SampleOffer';
+import SourceLine from '@/components/lookup/SourceLine';
 import TermsLine from '@/components/lookup/TermsLine';
-import ListRowView from '@/components/ranking/ListRowView';
-import RankingFooter from '@/components/ranking/RankingFooter';
+import RankedList from '@/components/ranking/RankedList';
 import TrendsFilters from '@/components/trends/TrendsFilters';
 import TrendsHero from '@/components/trends/TrendsHero';
 import TrendsViewIntro from '@/components/trends/TrendsViewIntro';
@@ -17,7 +16,6 @@ import { useCopy } from '@/hooks/useCopy';
 import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { useOpenVideo } from '@/hooks/useOpenVideo';
 import { useTrends } from '@/hooks/useTrends';
-import type { ListRow } from '@/lib/utils/rankedRows';
 
 export default function TrendsScreen(): ReactNode {
     const trends = useTrends();
@@ -28,28 +26,22 @@ export default function TrendsScreen(): ReactNode {
     const { link } = usePalette();
 
     const openVideo = useOpenVideo(record);
-    const renderRow = (row: ListRow): ReactNode => (
-        <ListRowView
-            row={row}
-            videoTestID="trend-row"
-            onOpenVideo={openVideo}
-            onToggleTag={toggleTag}
-            onCopyTag={copyTag}
-        />
-    );
 
     return (
         <PageFrame>
-            <RowList
+            <RankedList
                 rows={rows}
                 contentKey={[record?.region, record?.category, view, length, trends.compareBy, trends.part].join()}
-                renderRow={renderRow}
+                videoTestID="trend-row"
+                onOpenVideo={openVideo}
+                onToggleTag={toggleTag}
+                onCopyTag={copyTag}
                 refreshControl={
                     <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={link} colors={[link]} />
                 }
                 footer={
                     <>
-                        {record && <RankingFooter record={record} url={YOUTUBE_CHARTS_URL} />}
+                        {record && <SourceLine record={record} url={YOUTUBE_CHARTS_URL} />}
                         <TermsLine />
                     </>
                 }
@@ -65,7 +57,7 @@ export default function TrendsScreen(): ReactNode {
                 <LookupStatusView status={chart} skeletonRows={5} />
                 {chart.failure === 'needsKey' && <SampleOffer kind="regions" onPick={trends.chooseRegion} />}
                 <TrendsViewIntro trends={trends} onCopyTags={copyTags} />
-            </RowList>
+            </RankedList>
         </PageFrame>
     );
 }

@@ -21,7 +21,7 @@ export default function SuggestionsCard({ suggestions, onCopy, onMakeHashtags }:
                 </Typography>
                 <Typography variant="caption" tone="muted">
                     {suggestions.length
-                        ? 'Phrases that recur in the tags and titles of the top 50 videos for this term, best first. They are not search volumes.'
+                        ? 'Phrases that recur in the tags and titles of the top 50 videos for this term, best first. They are this app’s own count, not search volumes.'
                         : 'No phrase recurs in the tags and titles of these videos. Try a broader term.'}
                 </Typography>
             </View>

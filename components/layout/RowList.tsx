@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { KEYBOARD_BEHAVIOUR } from '@/components/ui/keyboardBehaviour';
 
-interface RowListProps<T> extends Pick<FlashListProps<T>, 'onEndReached' | 'refreshControl'> {
+export interface RowListProps<T> extends Pick<FlashListProps<T>, 'onEndReached' | 'refreshControl'> {
     rows: readonly T[];
     renderRow: (row: T) => ReactNode;
     /** Scrolls with the rows, above them. */

@@ -20,9 +20,8 @@ export default function TrendsHero({ charts, onRefresh }: TrendsHeroProps): Reac
     const today = useToday();
     const lines = [
         isFallback && REGION_FALLBACK_NOTICE,
-        chart.record
-            ? `Trending as of ${showMoment(chart.record.fetchedAt, today)}. Views are worldwide.`
-            : 'Trending videos',
+        chart.record ? `Trending as of ${showMoment(chart.record.fetchedAt, today)}` : 'Trending videos',
+        'Views are worldwide. Tag counts are this app’s own.',
         !category && 'The overall chart draws on music, movies and gaming.',
     ];
     return (
