@@ -1,4 +1,5 @@
 import { expect, test } from '@/e2e/support/fixtures';
+import { LARGE_PREFIX, syntheticId } from '@/server/testing/syntheticVideos';
 
 const BREAD_TAGS =
     'sourdough, sourdough bread, sourdough for beginners, bread recipe, sourdough starter, no knead bread, ' +
@@ -117,4 +118,18 @@ test.describe('without a key', () => {
         await expect(app.text('Video not found or not public')).toBeVisible();
         await expect(app.all('recent-row')).toHaveCount(0);
     });
+});
+
+test('clearing a card while its video joins the recent lookups keeps the list whole', async ({ app, page }) => {
+    const lookUp = async (serial) => {
+        await app.field('Video link').fill(syntheticId(serial, LARGE_PREFIX));
+        await page.keyboard.press('Enter');
+        await app.button('Copy all tags').waitFor();
+        await app.button('Clear').dispatchEvent('click');
+    };
+    // A slow phone is still drawing the longer list when the tap arrives.
+    const devtools = await page.context().newCDPSession(page);
+    await devtools.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+    for (let serial = 0; serial < 14; serial += 1) await lookUp(serial);
+    await expect(app.all('recent-row').nth(3)).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { MINUTE_MS } from '@/config/limits';
 import { useToolkit } from '@/context/toolkit';
-import { useHasStarted } from '@/hooks/useHasStarted';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import type { Health } from '@/types/api.types';
 
 /** What a backend without a key can look up. Once it has a key, the samples saved on the device go. */
@@ -15,7 +15,7 @@ export function useSamples(): Health['samples'] {
             if (!health.samples) await cache.dropSamples();
             return health;
         },
-        enabled: useHasStarted(),
+        enabled: useAfterPaint(true, false),
         staleTime: 10 * MINUTE_MS,
         refetchOnReconnect: true,
     });

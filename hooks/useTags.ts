@@ -1,8 +1,9 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 
 import { useToolkit } from '@/context/toolkit';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import type { Lookup } from '@/hooks/useLookup';
 import { useTypedLookup, type LookupField } from '@/hooks/useTypedLookup';
 import { cardThumbnailUrl } from '@/lib/utils/thumbnails';
@@ -26,7 +27,7 @@ export function useTags(preview: VideoPreview | undefined): Tags {
     const { sources, cache } = useToolkit();
     const { field, lookup, lookupKey } = useTypedLookup(sources.video, parseVideoLink);
     // Opening a video reorders this list, which the card should not wait for.
-    const recent = useDeferredValue(useStore(cache.videos.index));
+    const recent = useAfterPaint(useStore(cache.videos.index));
     const [openCount, setOpenCount] = useState(0);
     const open = useLatestCallback((videoId: string) => {
         field.enter(shortUrl(videoId));

@@ -1,9 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { KEYBOARD_BEHAVIOUR } from '@/components/ui/keyboardBehaviour';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 
 export interface RowListProps<T> extends Pick<FlashListProps<T>, 'onEndReached' | 'refreshControl'> {
     rows: readonly T[];
@@ -36,7 +37,7 @@ export default function RowList<T extends object>({
     ...list
 }: RowListProps<T>): ReactNode {
     const ref = useRef<FlashListRef<T>>(null);
-    const isSettled = useDeferredValue(contentKey) === contentKey;
+    const isSettled = useAfterPaint(contentKey) === contentKey;
     useScrollToTop(ref);
     useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [topKey]);
 
