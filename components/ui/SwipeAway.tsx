@@ -8,7 +8,7 @@ import Glyph from '@/components/ui/Glyph';
 const THRESHOLD = 72;
 
 const renderUnderside = (): ReactNode => (
-    <View className="flex-1 items-end justify-center rounded-2xl bg-brick px-6">
+    <View className="m-px flex-1 items-end justify-center rounded-2xl bg-brick px-6">
         <Glyph name="trash-outline" tone="on-hero" />
     </View>
 );
