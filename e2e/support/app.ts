@@ -35,7 +35,8 @@ export function driveApp(page: Page) {
         writeClipboard: (value) => page.evaluate((copied) => navigator.clipboard.writeText(copied), value),
 
         async openMore(name) {
-            await goTo('More');
+            // A tap on the open tab goes back a frame later, which would race with the tap on Back.
+            if ((await tab('More').getAttribute('aria-selected')) !== 'true') await goTo('More');
             const entry = button(new RegExp(`^${name}`));
             await expect(entry.or(button('Back'))).toBeVisible();
             if (await button('Back').isVisible()) await tap('Back');
