@@ -19,6 +19,8 @@ export const BACKEND_LIFETIME_MS = {
 } as const;
 
 export const MAX_PASTE_LENGTH = 5000;
+/** Normalising takes quadratic time on a run of combining marks, so a term, hashtag or handle is measured first. */
+export const MAX_RAW_WORD_LENGTH = 500;
 export const MAX_VIEWS = 100_000_000_000;
 export const MAX_RPM = 1000;
 export const MAX_LABEL_LENGTH = 100;
@@ -26,6 +28,9 @@ export const TAG_CHARACTER_LIMIT = 500;
 
 export const CHART_SIZE = 50;
 export const SHORT_VIDEO_SECONDS = 180;
+
+/** Rising compares two spans of up to `spanDays` recorded days, once there are `firstDays` in all. */
+export const RISING = { spanDays: 7, firstDays: 10 } as const;
 
 export const TERM_LENGTH = { min: 2, max: 100 } as const;
 export const MAX_SUGGESTIONS = 20;

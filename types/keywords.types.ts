@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { fetchedRecordSchema } from '@/types/record.types';
+import { countSchema, fetchedRecordSchema } from '@/types/record.types';
 import { videoLookupSchema } from '@/types/video.types';
 
 export const keywordResultSchema = z.object({
@@ -8,6 +8,8 @@ export const keywordResultSchema = z.object({
     suggestions: z.array(z.string()),
     rankingVideoIds: z.array(z.string()),
     videos: z.array(videoLookupSchema),
+    /** How many ranking videos the suggestions were drawn from. */
+    videoCount: countSchema.optional(),
     ...fetchedRecordSchema.shape,
 });
 

@@ -11,6 +11,8 @@ export const fetchedRecordSchema = z.object({
     fetchedAt: instantSchema,
     /** Present on made-up records, which a backend without a key serves. */
     sample: z.literal(true).optional(),
+    /** Why the backend answered with a record past its lifetime: an error code, or `paced` to make the quota last. */
+    staleReason: z.string().optional(),
 });
 
 export type FetchedRecord = z.infer<typeof fetchedRecordSchema>;

@@ -10,6 +10,8 @@ export const trendItemSchema = z.object({
     categoryId: z.string().optional(),
     durationSeconds: countSchema,
     live: z.boolean(),
+    /** Absent where the video was not in the chart on `previousDay`. */
+    previousRank: z.int().positive().optional(),
 });
 
 export const chartSchema = z.object({
@@ -17,6 +19,8 @@ export const chartSchema = z.object({
     /** A YouTube category ID, or null for the overall chart. */
     category: z.string().nullable(),
     items: z.array(trendItemSchema),
+    /** The last recorded quota day before this chart's own. */
+    previousDay: z.iso.date().optional(),
     ...fetchedRecordSchema.shape,
 });
 

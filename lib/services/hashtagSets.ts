@@ -1,5 +1,6 @@
 import { HASHTAG_POOL_SIZE, HASHTAG_SET_SIZE } from '@/config/limits';
-import { normaliseHashtags, padHashtags } from '@/lib/utils/hashtags';
+import { padHashtags } from '@/lib/utils/hashtagPadding';
+import { normaliseHashtags } from '@/lib/utils/hashtags';
 import type { HashtagSet } from '@/types/hashtags.types';
 import type { ResearchApi } from '@/types/services.types';
 

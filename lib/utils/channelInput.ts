@@ -1,8 +1,8 @@
-import { MAX_PASTE_LENGTH } from '@/config/limits';
+import { MAX_PASTE_LENGTH, MAX_RAW_WORD_LENGTH } from '@/config/limits';
 import { CHANNEL_PROBLEMS, LINK_PROBLEMS } from '@/data/inputMessages';
 import { accept, refuse } from '@/lib/utils/parsed';
 import { findLinks, type PastedLink } from '@/lib/utils/pastedLinks';
-import { cleanPasted, countCharacters, narrowWidth } from '@/lib/utils/text';
+import { cleanPasted, countCharacters, foldWidth } from '@/lib/utils/text';
 import { parseVideoLink } from '@/lib/utils/videoLinks';
 import type { ChannelRef } from '@/types/channel.types';
 import type { Parsed } from '@/types/input.types';
@@ -19,7 +19,8 @@ export const channelKey = (channel: ChannelRef): string =>
     'id' in channel ? channel.id : channel.handle.replace(/[^İ]+/g, (run) => run.toLowerCase());
 
 function judgeHandle(text: string): Parsed<ChannelRef> {
-    const name = text.replace(/^@/, '').normalize('NFC');
+    if (text.length > MAX_RAW_WORD_LENGTH) return refuse(CHANNEL_PROBLEMS.longHandle);
+    const name = foldWidth(text).replace(/^@/, '').normalize('NFC');
     if (/\s/.test(name)) return refuse(CHANNEL_PROBLEMS.spaces);
     if (!HANDLE.test(name)) return refuse(CHANNEL_PROBLEMS.characters);
     if (countCharacters(name) > MAX_HANDLE_LENGTH) return refuse(CHANNEL_PROBLEMS.longHandle);
@@ -52,7 +53,7 @@ export function parseChannelInput(input: string): Parsed<ChannelRef> {
     if (channels.size > 1) return refuse(CHANNEL_PROBLEMS.twoChannels);
 
     const [firstVerdict] = verdicts;
-    if (!firstVerdict) return judgeHandle(narrowWidth(text));
+    if (!firstVerdict) return judgeHandle(text);
     return (
         verdicts.find((verdict) => verdict.ok) ??
         (parseVideoLink(text).ok ? refuse(CHANNEL_PROBLEMS.video) : firstVerdict)

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
 import cases from '@/lib/utils/cases/hashtags.json';
-import { normaliseHashtags, padHashtags, toHashtag } from '@/lib/utils/hashtags';
+import { padHashtags } from '@/lib/utils/hashtagPadding';
+import { normaliseHashtags, toHashtag } from '@/lib/utils/hashtags';
 import { parseHashtagKeyword, parseSearchTerm } from '@/lib/utils/searchTerms';
 
 test.each(cases)('$why: $raw', (example) => expect(toHashtag(example.raw) ?? null).toBe(example.expect));

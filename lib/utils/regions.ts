@@ -1,5 +1,5 @@
 import { REGION_ALIASES, REGIONS, type Region } from '@/data/regions';
-import { cleanPasted, foldCase, narrowWidth } from '@/lib/utils/text';
+import { cleanPasted, foldCase, foldWidth } from '@/lib/utils/text';
 
 const NAME_BY_CODE = new Map(REGIONS.map(({ code, name }) => [code, name]));
 const FLAG_LETTER_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
@@ -12,7 +12,7 @@ export const regionFlag = (code: string): string =>
     String.fromCodePoint(...[...code].map((letter) => letter.charCodeAt(0) + FLAG_LETTER_OFFSET));
 
 const plain = (text: string): string =>
-    foldCase(narrowWidth(cleanPasted(text)))
+    foldCase(foldWidth(cleanPasted(text)))
         .normalize('NFD')
         .replace(/[\p{M}.]/gu, '')
         .replace(/\s+/g, ' ');

@@ -1,28 +1,38 @@
 import { TAG_CHARACTER_LIMIT } from '@/config/limits';
-import { countCharacters, foldCase } from '@/lib/utils/text';
+import { countCharacters, foldForMatching } from '@/lib/utils/text';
 
-interface Tagged {
+const LEADING_HASH = /^[#＃]/;
+
+export interface Tagged {
     channelId: string;
     tags: readonly string[];
 }
 
 export interface TagCount<Video> {
-    /** The tag with its case folded, which is what counts as the same tag. */
     key: string;
-    /** The spelling of the best-ranked video that uses it. */
+    /** The spelling of the best-ranked video that uses it, without a # where any video has it so. */
     tag: string;
     videos: Video[];
     channelCount: number;
 }
+
+/** What counts as the same tag: case, width, spacing and a leading # do not tell two apart. Never shown. */
+export const tagKey = (tag: string): string =>
+    foldForMatching(tag)
+        .replace(/\s+/g, ' ')
+        .replace(/^[# ]+/, '');
+
+export const isShared = ({ channelCount }: { channelCount: number }): boolean => channelCount > 1;
 
 /** Every tag with the videos that use it: most videos first, then most channels, then first seen. */
 export function countTags<Video extends Tagged>(videos: readonly Video[]): TagCount<Video>[] {
     const uses = new Map<string, { tag: string; videos: Set<Video>; channels: Set<string> }>();
     for (const video of videos) {
         for (const tag of video.tags) {
-            const key = foldCase(tag.trim());
+            const key = tagKey(tag);
             if (!key) continue;
             const use = uses.get(key) ?? { tag, videos: new Set<Video>(), channels: new Set<string>() };
+            if (LEADING_HASH.test(use.tag) && !LEADING_HASH.test(tag)) use.tag = tag;
             use.videos.add(video);
             use.channels.add(video.channelId);
             uses.set(key, use);

@@ -11,8 +11,10 @@ export const foldCase = (text: string): string =>
         .replace(/i\u0307/g, 'i')
         .normalize('NFC');
 
-/** Turns the full-width letters, digits and signs of East Asian keyboards into ASCII. */
-export const narrowWidth = (text: string): string =>
-    text.replace(/[\uFF01-\uFF5E]/g, (character) => character.normalize('NFKC'));
+/** Undoes the widths of East Asian keyboards: full-width ASCII narrows, and half-width kana widens. */
+export const foldWidth = (text: string): string => text.replace(/[\uFF01-\uFFDC]+/g, (run) => run.normalize('NFKC'));
+
+/** For comparing, never for showing. Going through upper case makes ı and i, or ß and ss, the same. */
+export const foldForMatching = (text: string): string => foldCase(foldCase(foldWidth(cleanPasted(text))).toUpperCase());
 
 export const countCharacters = (text: string): number => [...text].length;

@@ -1,7 +1,7 @@
 import { MAX_RPM, MAX_VIEWS } from '@/config/limits';
 import { RPM_PROBLEMS, VIEWS_PROBLEMS } from '@/data/inputMessages';
 import { accept, refuse } from '@/lib/utils/parsed';
-import { cleanPasted, narrowWidth } from '@/lib/utils/text';
+import { cleanPasted, foldWidth } from '@/lib/utils/text';
 import type { Parsed } from '@/types/input.types';
 
 const MAX_TYPED_LENGTH = 60;
@@ -20,7 +20,7 @@ function digitValue(digit: string): string {
 }
 
 const toAscii = (typed: string): string =>
-    narrowWidth(cleanPasted(typed))
+    foldWidth(cleanPasted(typed))
         .replace(/(?![0-9])\p{Nd}/gu, digitValue)
         .replace(/\s/g, ' ')
         .replace(/[٬،、]/g, ',')

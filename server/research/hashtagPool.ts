@@ -1,21 +1,16 @@
 import { HASHTAG_POOL_SIZE } from '@/config/limits';
-import { normaliseHashtags } from '@/lib/utils/hashtags';
+import { hashtagsIn, normaliseHashtags } from '@/lib/utils/hashtags';
 import { countTags } from '@/lib/utils/tagCounts';
 import { countCharacters } from '@/lib/utils/text';
 import { channelNameTest, recurrence, squash, type RankingVideo } from '@/server/research/recurrence';
 
-// A # inside a word or a link starts no hashtag.
-const WRITTEN_HASHTAG = /(?<![\w/&=])[#＃][\p{L}\p{M}\p{N}_]+/gu;
 const LONGEST_READABLE = 30;
 const WEIGHT = { written: 1.5, namesKeyword: 1.5, unwieldy: 0.2 };
-
-const writtenHashtags = ({ title, description }: RankingVideo): string[] =>
-    normaliseHashtags(`${title}\n${description}`.match(WRITTEN_HASHTAG) ?? []);
 
 /** The hashtags and tags of the ranking videos, as hashtags, best first. */
 export function rankHashtags(keyword: string, videos: readonly RankingVideo[]): string[] {
     const uses = videos.map((video) => {
-        const written = writtenHashtags(video);
+        const written = hashtagsIn(`${video.title}\n${video.description}`);
         return { channelId: video.channelId, written, tags: [...written, ...normaliseHashtags(video.tags)] };
     });
     const written = new Set(uses.flatMap((use) => use.written));
@@ -30,7 +25,7 @@ export function rankHashtags(keyword: string, videos: readonly RankingVideo[]): 
     // "#12" is an episode number, and YouTube makes no link of it.
     return countTags(uses)
         .filter(({ key }) => /\p{L}/u.test(key))
-        .map((count) => ({ hashtag: count.key, score: recurrence(count) * weigh(count.key) }))
+        .map((count) => ({ hashtag: count.tag, score: recurrence(count) * weigh(count.tag) }))
         .sort((a, b) => b.score - a.score)
         .slice(0, HASHTAG_POOL_SIZE)
         .map(({ hashtag }) => hashtag);

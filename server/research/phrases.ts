@@ -1,6 +1,6 @@
 import { deu, eng, fra, hin, ita, por, spa } from 'stopword';
 
-import { cleanPasted, countCharacters, foldCase, narrowWidth } from '@/lib/utils/text';
+import { cleanPasted, countCharacters, foldCase, foldWidth } from '@/lib/utils/text';
 import { squash } from '@/server/research/recurrence';
 
 const LONGEST_RUN = 4;
@@ -26,7 +26,7 @@ export const isFiller = (phrase: string): boolean =>
 
 /** The runs of up to four words within a clause that neither start nor end on a stop word. */
 export function phrasesIn(text: string): string[] {
-    const clauses = foldCase(narrowWidth(cleanPasted(text)))
+    const clauses = foldCase(foldWidth(cleanPasted(text)))
         .split(CLAUSE_BREAK)
         .map(wordsOf);
     return clauses.flatMap((words) =>
