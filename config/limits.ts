@@ -23,6 +23,7 @@ export const MAX_PASTE_LENGTH = 5000;
 export const MAX_RAW_WORD_LENGTH = 500;
 export const MAX_VIEWS = 100_000_000_000;
 export const MAX_RPM = 1000;
+export const MAX_EARNINGS = (MAX_VIEWS * MAX_RPM) / 1000;
 export const MAX_LABEL_LENGTH = 100;
 export const TAG_CHARACTER_LIMIT = 500;
 

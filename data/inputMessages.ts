@@ -22,6 +22,7 @@ export const CHANNEL_PROBLEMS = {
     video: 'That is a video, not a channel. Use the channel’s @handle or its link.',
     notChannel: 'That YouTube link is not to a channel. Use the channel’s @handle instead.',
     cutOff: 'That channel link is cut off or mistyped. Copy it again.',
+    lastDot: 'That last dot could end the handle or the sentence. Paste just the link.',
     twoChannels: 'That text has links to more than one channel. Paste just one.',
 } as const;
 
@@ -35,17 +36,28 @@ export const VIEWS_PROBLEMS = {
     empty: 'Enter the number of views.',
     tooLarge: 'Views can be at most 100,000,000,000.',
     negative: 'Views cannot be negative.',
-    abbreviated: 'Write the number in full, such as 1,200,000. Short forms differ between languages.',
-    notDigits: 'Use digits only, such as 250000.',
+    tooLong: 'That text is too long. Paste just the number of views.',
+    unknownWord: 'That has a word or sign that the app does not know. Use digits, such as 250000 or 250K.',
+    twoScales: 'That short form is a different amount in different languages. Write the number in full.',
+    twoReadings: 'That could mean thousands or three decimals. Write the number in full.',
     notWhole: 'Views must be a whole number, such as 1500 or 1,500.',
+} as const;
+
+export const DOLLAR_PROBLEMS = {
+    negative: 'The amount cannot be negative.',
+    otherCurrency: 'Enter the amount in US dollars.',
+    tooPrecise: 'Use at most 2 decimal places.',
 } as const;
 
 export const RPM_PROBLEMS = {
     empty: 'Enter an RPM, such as 1.5.',
     tooLarge: 'RPM can be at most 1000.',
-    negative: 'RPM cannot be negative.',
-    otherCurrency: 'Enter the RPM in US dollars, such as 1.5.',
     twoReadings: 'That could mean thousands or three decimals. Write it like 1.5 or 1000.',
-    tooPrecise: 'Use at most 2 decimal places.',
     notDecimal: 'Enter a number, such as 1.5.',
+} as const;
+
+export const EARNINGS_PROBLEMS = {
+    empty: 'Enter the earnings, such as 500.',
+    tooLarge: 'Earnings can be at most $100,000,000,000.',
+    notDecimal: 'Enter an amount, such as 1,234.50.',
 } as const;

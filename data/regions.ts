@@ -124,9 +124,11 @@ export const REGION_ALIASES: Readonly<Record<string, string>> = {
     AE: 'UAE',
     CZ: 'Czech Republic',
     GB: 'UK Great Britain England Scotland Wales',
+    KR: '한국',
     NL: 'Holland',
     SA: 'KSA',
     TR: 'Turkey',
+    TW: '臺灣 台湾',
     US: 'USA America',
     VN: 'Viet Nam',
 };

@@ -9,7 +9,8 @@ import { feedback } from '@/lib/services/feedback';
 import { isSavable } from '@/lib/stores/calculatorDraft';
 import { estimateRevenue } from '@/lib/utils/revenue';
 import { countCharacters } from '@/lib/utils/text';
-import { parseRpm, parseViews } from '@/lib/utils/typedNumbers';
+import { parseRpm } from '@/lib/utils/typedDollars';
+import { parseViews } from '@/lib/utils/typedViews';
 import type { Calculation, EstimateValues } from '@/types/calculation.types';
 
 export interface LiveField {

@@ -5,7 +5,7 @@ import type { LiveField } from '@/hooks/useCalculator';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { useFieldError } from '@/hooks/useFieldError';
 import { feedback } from '@/lib/services/feedback';
-import { parseRpm } from '@/lib/utils/typedNumbers';
+import { parseRpm } from '@/lib/utils/typedDollars';
 import type { Settings } from '@/types/settings.types';
 
 export interface SettingsForm {

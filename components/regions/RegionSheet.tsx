@@ -8,7 +8,8 @@ import Glyph from '@/components/ui/Glyph';
 import Typography from '@/components/ui/Typography';
 import { DEFERRED_PART_FAILED } from '@/data/notices';
 import { useDeferred } from '@/hooks/useDeferred';
-import { regionFlag, regionName, regionRows, type RegionRow } from '@/lib/utils/regions';
+import { regionFlag, regionName } from '@/lib/utils/regions';
+import { regionRows, type RegionRow } from '@/lib/utils/regionSearch';
 
 export interface RegionSheetProps {
     title: string;
@@ -72,7 +73,7 @@ export default function RegionSheet({ title, chosen, recent, except, onPick, onC
             enterKeyHint="search"
             value={query}
             onChangeText={setQuery}
-            onSubmitEditing={() => pick(rows[0]?.code)}
+            onSubmitEditing={() => pick(query.trim() ? rows[0]?.code : undefined)}
             leading={<Glyph name="search-outline" tone="muted" />}
         />
     );

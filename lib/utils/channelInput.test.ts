@@ -13,6 +13,7 @@ test.each([
     ['https://www.youtube.com/user/someone', 'legacy'],
     ['https://youtu.be/dQw4w9WgXcQ', 'video'],
     ['youtube.com/@one youtube.com/@two', 'twoChannels'],
+    ['Go to youtube.com/@doc.m.d.', 'lastDot'],
     ['Some One', 'spaces'],
 ])('names the cause for %s', (input, cause) => expect(parseChannelInput(input).message).toBe(CHANNEL_PROBLEMS[cause]));
 
@@ -32,3 +33,11 @@ test('a percent-encoded link gives the handle that was typed', () => {
         { seed: 21 },
     );
 });
+
+test.each([
+    ['youtube.com/@someone.', '@someone.'],
+    ['https://youtube.com/@someone./videos.', '@someone.'],
+    ['https://youtube.com/@someone?si=abc.', '@someone'],
+    ['Go to youtube.com/@someone.', '@someone'],
+    ['देखिए youtube.com/@some\\_one।', '@some_one'],
+])('%s names %s', (input, handle) => expect(parseChannelInput(input).value).toEqual({ handle }));

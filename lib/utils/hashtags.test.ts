@@ -43,3 +43,26 @@ test('terms and keywords keep to their lengths and need a letter', () => {
         false,
     ]);
 });
+
+test.each([
+    ['F# minor', '#fsharpminor'],
+    ['C#入門', '#csharp入門'],
+    ['Notepad++', '#notepadpp'],
+    ['Disney+', '#disneyplus'],
+    ['salt+pepper', '#saltpepper'],
+    ['.NET 9', '#dotnet9'],
+])('%s keeps its meaning as %s', (raw, hashtag) => expect(toHashtag(raw)).toBe(hashtag));
+
+test('padding never doubles a word of the keyword', () => {
+    expect(padHashtags('baking tips', []).filter((hashtag) => /tip.*tip/.test(hashtag))).toEqual([]);
+    expect(padHashtags('cat video', []).filter((hashtag) => /video.*video/.test(hashtag))).toEqual([]);
+});
+
+test.each(['ゲーム実況', '料理', '먹방', 'выпечка', 'طبخ', 'खाना', 'อาหาร', 'ዳቦ', 'ψωμί'])(
+    'padding for %s leads with it, and adds no English',
+    (keyword) => {
+        const padding = padHashtags(keyword, []);
+        expect([padding[0], new Set(padding).size]).toEqual([`#${keyword}`, 50]);
+        expect(padding.join()).not.toMatch(/[a-z]/);
+    },
+);

@@ -1,7 +1,7 @@
 import { MAX_PASTE_LENGTH } from '@/config/limits';
 import { LINK_PROBLEMS } from '@/data/inputMessages';
 import { accept, refuse } from '@/lib/utils/parsed';
-import { findLinks, queryValues, type PastedLink } from '@/lib/utils/pastedLinks';
+import { findLinks, leadingId, queryValues, type PastedLink } from '@/lib/utils/pastedLinks';
 import { cleanPasted } from '@/lib/utils/text';
 import type { Parsed } from '@/types/input.types';
 
@@ -14,26 +14,24 @@ export const watchUrl = (videoId: string): string => `https://www.youtube.com/wa
 
 export const shortUrl = (videoId: string): string => `https://youtu.be/${videoId}`;
 
-// Links shortened by hand often keep the `&` that followed the ID in the watch link.
-const judgeId = (id = ''): Parsed<string> => {
-    const [bare = ''] = id.split('&');
-    return isVideoId(bare) ? accept(bare) : refuse(LINK_PROBLEMS.brokenId);
-};
+const judgeId = (id: string): Parsed<string> => (isVideoId(id) ? accept(id) : refuse(LINK_PROBLEMS.brokenId));
 
 function judgeLink(link: PastedLink): Parsed<string> {
     const [first = '', second] = link.path;
     if (link.site === 'other') return refuse(LINK_PROBLEMS.otherSite);
     if (link.site === 'studio') return refuse(LINK_PROBLEMS.studio);
-    if (link.site === 'short') return second ? refuse(LINK_PROBLEMS.notVideo) : judgeId(first);
+    if (link.site === 'short') return second ? refuse(LINK_PROBLEMS.notVideo) : judgeId(leadingId(first));
 
-    const watched = new Set(first === 'watch' ? queryValues(link, 'v') : []);
+    const watched = new Set(first === 'watch' ? queryValues(link, 'v').map((value) => leadingId(value)) : []);
     if (watched.size > 1) return refuse(LINK_PROBLEMS.twoVideos);
-    if (watched.size === 1) return judgeId([...watched][0]);
+    const [watchedId] = watched;
+    if (watchedId !== undefined) return judgeId(watchedId);
 
     // Both are 11 characters long, so they would pass for IDs.
-    if (second === 'videoseries') return refuse(LINK_PROBLEMS.playlist);
-    if (second === 'live_stream') return refuse(LINK_PROBLEMS.channel);
-    if (VIDEO_PATHS.has(first)) return judgeId(second);
+    const id = leadingId(second);
+    if (id === 'videoseries') return refuse(LINK_PROBLEMS.playlist);
+    if (id === 'live_stream') return refuse(LINK_PROBLEMS.channel);
+    if (VIDEO_PATHS.has(first)) return judgeId(id);
     if (first === 'playlist' || queryValues(link, 'list').length) return refuse(LINK_PROBLEMS.playlist);
     if (/^(@|%40)/.test(first) || CHANNEL_PATHS.has(first)) return refuse(LINK_PROBLEMS.channel);
     return refuse(LINK_PROBLEMS.notVideo);
