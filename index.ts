@@ -3,7 +3,7 @@ import { createElement } from 'react';
 
 import Root from '@/app/Root';
 import { createServices } from '@/app/services';
-import { systemChrome } from '@/lib/services/systemChrome';
+import { systemChrome } from '@/lib/services/device/systemChrome';
 
 systemChrome.holdSplash();
 const services = createServices();

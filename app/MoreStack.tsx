@@ -7,7 +7,7 @@ import HistoryScreen from '@/app/more/HistoryScreen';
 import MenuScreen from '@/app/more/MenuScreen';
 import SettingsScreen from '@/app/more/SettingsScreen';
 import ThumbnailsScreen from '@/app/more/ThumbnailsScreen';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useReducedMotion } from '@/hooks/ui/useReducedMotion';
 import type { MoreRoutes } from '@/types/navigation.types';
 
 const Stack = createNativeStackNavigator<MoreRoutes>();

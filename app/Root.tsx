@@ -11,11 +11,11 @@ import LookRoot from '@/components/layout/LookRoot';
 import ToastHost from '@/components/layout/ToastHost';
 import { SECOND_MS } from '@/config/limits';
 import { ToolkitContext, type Toolkit } from '@/context/toolkit';
-import { afterPaint } from '@/lib/services/afterPaint';
-import { watchDeviceSignals } from '@/lib/services/deviceSignals';
-import { createLookupSources } from '@/lib/services/lookupSources';
-import { describeCrash, withConsent } from '@/lib/services/telemetry';
-import { watchUncaughtErrors } from '@/lib/services/uncaughtErrors';
+import { afterPaint } from '@/lib/services/device/afterPaint';
+import { watchDeviceSignals } from '@/lib/services/device/deviceSignals';
+import { createLookupSources } from '@/lib/services/lookups/lookupSources';
+import { describeCrash, withConsent } from '@/lib/services/telemetry/telemetry';
+import { watchUncaughtErrors } from '@/lib/services/telemetry/uncaughtErrors';
 import { createDeviceStores } from '@/lib/stores/deviceStores';
 import type { Services } from '@/types/services.types';
 

@@ -14,7 +14,7 @@ import Glyph, { type GlyphName } from '@/components/ui/Glyph';
 import { useFontStyle, usePalette } from '@/context/look';
 import { useToolkit } from '@/context/toolkit';
 import { HAS_BANNER } from '@/data/adPlacement';
-import { useInterstitial } from '@/hooks/useInterstitial';
+import { useInterstitial } from '@/hooks/ads/useInterstitial';
 import { focusedScreen } from '@/app/focusedScreen';
 import type { TabRoutes } from '@/types/navigation.types';
 

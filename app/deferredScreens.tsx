@@ -1,12 +1,12 @@
 import type { ComponentType, ReactNode } from 'react';
 
 import Page from '@/components/layout/Page';
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import { deferredGestures } from '@/components/ui/deferredGestures';
 import StatusView from '@/components/ui/StatusView';
 import { DEFERRED_PART_FAILED } from '@/data/notices';
-import { useDeferred } from '@/hooks/useDeferred';
-import { defer } from '@/lib/services/deferred';
+import { useDeferred } from '@/hooks/ui/useDeferred';
+import { defer } from '@/lib/services/device/deferred';
 
 // One chunk holds them all: Metro would put whatever separate chunks share into the first download.
 const laterScreens = defer(() => import('@/app/laterScreens'));
@@ -23,7 +23,7 @@ export function deferredScreen(name: keyof LaterScreens): ComponentType {
             hasFailed && (
                 <Page>
                     <StatusView isProblem icon="cloud-offline-outline" {...DEFERRED_PART_FAILED}>
-                        <ActionButton kind="main" label="Retry" onPress={retry} />
+                        <LabelButton kind="main" label="Retry" onPress={retry} />
                     </StatusView>
                 </Page>
             )

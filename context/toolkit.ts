@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-import type { LookupSources } from '@/lib/services/lookupSources';
+import type { LookupSources } from '@/lib/services/lookups/lookupSources';
 import type { DeviceStores } from '@/lib/stores/deviceStores';
 import type { SettingsState } from '@/lib/stores/settings';
 import type { RewardPurse, Services } from '@/types/services.types';

@@ -2,7 +2,7 @@ import { cleanup, render } from '@testing-library/react-native';
 
 import Root from '@/app/Root';
 import { createLocalAds } from '@/components/ads/localAds';
-import { createLocalAnalytics, createLocalCrashReporter } from '@/lib/services/telemetry';
+import { createLocalAnalytics, createLocalCrashReporter } from '@/lib/services/telemetry/telemetry';
 import { createStandInApi } from '@/testing/standInApi';
 import { open, wait } from '@/testing/user';
 

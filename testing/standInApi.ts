@@ -1,4 +1,4 @@
-import { LookupFailure } from '@/lib/services/lookupFailure';
+import { LookupFailure } from '@/lib/services/backend/lookupFailure';
 import { device } from '@/testing/device';
 import { ago, BREAD, CAKE, CRUMB_CHANNEL, itemsOf, JP_ROWS, numbered, US_ROWS } from '@/testing/records';
 

@@ -6,7 +6,7 @@ import LookupHero from '@/components/lookup/LookupHero';
 import LookupIntro from '@/components/lookup/LookupIntro';
 import LookupStatusView from '@/components/lookup/LookupStatusView';
 import SourceLine from '@/components/lookup/SourceLine';
-import { useChannel } from '@/hooks/useChannel';
+import { useChannel } from '@/hooks/channel/useChannel';
 import { channelUrl } from '@/lib/utils/channelInput';
 
 const EMPTY = {

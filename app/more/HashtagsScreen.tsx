@@ -7,9 +7,9 @@ import LookupHero from '@/components/lookup/LookupHero';
 import LookupIntro from '@/components/lookup/LookupIntro';
 import LookupStatusView from '@/components/lookup/LookupStatusView';
 import SourceLine from '@/components/lookup/SourceLine';
-import { useArrival } from '@/hooks/useArrival';
-import { useCopy } from '@/hooks/useCopy';
-import { useHashtags } from '@/hooks/useHashtags';
+import { useArrival } from '@/hooks/navigation/useArrival';
+import { useCopy } from '@/hooks/ui/useCopy';
+import { useHashtags } from '@/hooks/hashtags/useHashtags';
 import { searchUrl } from '@/lib/utils/searchTerms';
 import type { MoreRoutes } from '@/types/navigation.types';
 

@@ -6,15 +6,15 @@ import EstimateRow from '@/components/history/EstimateRow';
 import UndoBar from '@/components/history/UndoBar';
 import PageFrame from '@/components/layout/PageFrame';
 import RowList from '@/components/layout/RowList';
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import { deferredGestures } from '@/components/ui/deferredGestures';
 import Notice from '@/components/ui/Notice';
 import SectionHeading from '@/components/ui/SectionHeading';
 import StatusView from '@/components/ui/StatusView';
 import Typography from '@/components/ui/Typography';
-import { useDeferred } from '@/hooks/useDeferred';
-import { useGoTo } from '@/hooks/useGoTo';
-import { useHistory } from '@/hooks/useHistory';
+import { useDeferred } from '@/hooks/ui/useDeferred';
+import { useGoTo } from '@/hooks/navigation/useGoTo';
+import { useHistory } from '@/hooks/history/useHistory';
 import { showCountOf } from '@/lib/utils/figures';
 import type { HistoryRow } from '@/lib/utils/historyRows';
 
@@ -41,7 +41,7 @@ export default function HistoryScreen(): ReactNode {
                         title="Could not read your estimates"
                         advice="Nothing has been changed."
                     >
-                        <ActionButton kind="main" label="Retry" onPress={readMore} />
+                        <LabelButton kind="main" label="Retry" onPress={readMore} />
                     </StatusView>
                 )}
                 {unreadableCount > 0 && (
@@ -57,7 +57,7 @@ export default function HistoryScreen(): ReactNode {
                         title="No saved estimates yet"
                         advice="Estimates that you save appear here, by day."
                     >
-                        <ActionButton kind="main" label="Go to Calculator" onPress={goTo.calculator} />
+                        <LabelButton kind="main" label="Go to Calculator" onPress={goTo.calculator} />
                     </StatusView>
                 )}
                 {rows.length > 0 && (

@@ -4,14 +4,14 @@ import RpmField from '@/components/form/RpmField';
 import Page from '@/components/layout/Page';
 import RegionButton from '@/components/regions/RegionButton';
 import AboutCard from '@/components/settings/AboutCard';
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import Card from '@/components/ui/Card';
 import ChipChoice from '@/components/ui/ChipChoice';
 import Toggle from '@/components/ui/Toggle';
 import Typography from '@/components/ui/Typography';
 import { REGION_FALLBACK_NOTICE } from '@/data/notices';
-import { useRegion } from '@/hooks/useRegion';
-import { useSettingsForm } from '@/hooks/useSettingsForm';
+import { useRegion } from '@/hooks/settings/useRegion';
+import { useSettingsForm } from '@/hooks/settings/useSettingsForm';
 
 const THEMES = [
     { value: 'system', label: 'System' },
@@ -53,7 +53,7 @@ export default function SettingsScreen(): ReactNode {
                 <Typography tone="muted">
                     Removes the videos, charts, searches and channels kept for offline use. Estimates and settings stay.
                 </Typography>
-                <ActionButton kind="danger" label="Clear lookup cache" onPress={form.clearCache} />
+                <LabelButton kind="danger" label="Clear lookup cache" onPress={form.clearCache} />
             </Card>
             <AboutCard />
         </Page>

@@ -8,14 +8,14 @@ import LookupStatusView from '@/components/lookup/LookupStatusView';
 import SourceLine from '@/components/lookup/SourceLine';
 import VideoLinkHero from '@/components/lookup/VideoLinkHero';
 import ThumbnailGrid from '@/components/thumbnails/ThumbnailGrid';
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import Dialog from '@/components/ui/Dialog';
 import SectionHeading from '@/components/ui/SectionHeading';
 import Typography from '@/components/ui/Typography';
-import { useArrival } from '@/hooks/useArrival';
-import { useThumbnailActions } from '@/hooks/useThumbnailActions';
-import { useThumbnails } from '@/hooks/useThumbnails';
-import { openSystemSettings } from '@/lib/services/externalLinks';
+import { useArrival } from '@/hooks/navigation/useArrival';
+import { useThumbnailActions } from '@/hooks/thumbnails/useThumbnailActions';
+import { useThumbnails } from '@/hooks/thumbnails/useThumbnails';
+import { openSystemSettings } from '@/lib/services/device/externalLinks';
 import { shortUrl, watchUrl } from '@/lib/utils/videoLinks';
 import type { MoreRoutes } from '@/types/navigation.types';
 
@@ -59,7 +59,7 @@ export default function ThumbnailsScreen({ route }: NativeStackScreenProps<MoreR
                     dismissLabel="Close"
                     onDismiss={actions.dismissDenied}
                 >
-                    <ActionButton kind="main" label="Open Settings" onPress={openSystemSettings} className="grow" />
+                    <LabelButton kind="main" label="Open Settings" onPress={openSystemSettings} className="grow" />
                 </Dialog>
             )}
         </Page>

@@ -4,11 +4,11 @@ import RevenueHero from '@/components/calculator/RevenueHero';
 import LabelledField from '@/components/form/LabelledField';
 import RpmField from '@/components/form/RpmField';
 import Page from '@/components/layout/Page';
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import Card from '@/components/ui/Card';
 import Notice from '@/components/ui/Notice';
-import { useCalculator } from '@/hooks/useCalculator';
-import { useGoTo } from '@/hooks/useGoTo';
+import { useCalculator } from '@/hooks/calculator/useCalculator';
+import { useGoTo } from '@/hooks/navigation/useGoTo';
 import { showDate } from '@/lib/utils/dates';
 
 export default function CalculatorScreen(): ReactNode {
@@ -24,7 +24,7 @@ export default function CalculatorScreen(): ReactNode {
                     title="Editing a saved estimate"
                     detail={`From ${showDate(editing.createdAt)}. Save updates it.`}
                 >
-                    <ActionButton kind="link" label="Cancel" onPress={stopEditing} />
+                    <LabelButton kind="link" label="Cancel" onPress={stopEditing} />
                 </Notice>
             )}
             <Card>
@@ -38,7 +38,7 @@ export default function CalculatorScreen(): ReactNode {
                     enterKeyHint="done"
                     {...label}
                 />
-                <ActionButton
+                <LabelButton
                     kind="main"
                     label="Save"
                     icon="bookmark-outline"
@@ -47,7 +47,7 @@ export default function CalculatorScreen(): ReactNode {
                     className="mt-1"
                 />
             </Card>
-            <ActionButton
+            <LabelButton
                 kind="link"
                 label="See past estimates"
                 icon="time-outline"

@@ -8,10 +8,10 @@ import LookupStatusView from '@/components/lookup/LookupStatusView';
 import SourceLine from '@/components/lookup/SourceLine';
 import RankedList from '@/components/ranking/RankedList';
 import StatusView from '@/components/ui/StatusView';
-import { useCopy } from '@/hooks/useCopy';
-import { useGoTo } from '@/hooks/useGoTo';
-import { useKeywords } from '@/hooks/useKeywords';
-import { useOpenVideo } from '@/hooks/useOpenVideo';
+import { useCopy } from '@/hooks/ui/useCopy';
+import { useGoTo } from '@/hooks/navigation/useGoTo';
+import { useKeywords } from '@/hooks/keywords/useKeywords';
+import { useOpenVideo } from '@/hooks/ranking/useOpenVideo';
 import { searchUrl } from '@/lib/utils/searchTerms';
 
 const EMPTY = {

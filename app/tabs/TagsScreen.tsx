@@ -12,11 +12,11 @@ import TagsCard from '@/components/tags/TagsCard';
 import VideoActions from '@/components/tags/VideoActions';
 import VideoCard from '@/components/tags/VideoCard';
 import SectionHeading from '@/components/ui/SectionHeading';
-import { useArrival } from '@/hooks/useArrival';
-import { useCopy } from '@/hooks/useCopy';
-import { useGoTo } from '@/hooks/useGoTo';
-import { useManualRefresh } from '@/hooks/useManualRefresh';
-import { useTags } from '@/hooks/useTags';
+import { useArrival } from '@/hooks/navigation/useArrival';
+import { useCopy } from '@/hooks/ui/useCopy';
+import { useGoTo } from '@/hooks/navigation/useGoTo';
+import { useManualRefresh } from '@/hooks/lookup/useManualRefresh';
+import { useTags } from '@/hooks/tags/useTags';
 import type { TabRoutes } from '@/types/navigation.types';
 
 const EMPTY = {

@@ -12,10 +12,10 @@ import TrendsHero from '@/components/trends/TrendsHero';
 import TrendsViewIntro from '@/components/trends/TrendsViewIntro';
 import { usePalette } from '@/context/look';
 import { YOUTUBE_CHARTS_URL } from '@/data/notices';
-import { useCopy } from '@/hooks/useCopy';
-import { useManualRefresh } from '@/hooks/useManualRefresh';
-import { useOpenVideo } from '@/hooks/useOpenVideo';
-import { useTrends } from '@/hooks/useTrends';
+import { useCopy } from '@/hooks/ui/useCopy';
+import { useManualRefresh } from '@/hooks/lookup/useManualRefresh';
+import { useOpenVideo } from '@/hooks/ranking/useOpenVideo';
+import { useTrends } from '@/hooks/trends/useTrends';
 
 export default function TrendsScreen(): ReactNode {
     const trends = useTrends();

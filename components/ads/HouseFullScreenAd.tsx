@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import AdLabel from '@/components/ads/AdLabel';
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import Glyph from '@/components/ui/Glyph';
 import HeroPanel from '@/components/ui/HeroPanel';
 import Overlay from '@/components/ui/Overlay';
 import Typography from '@/components/ui/Typography';
-import type { LocalAdPlayer } from '@/lib/services/localAdPlayer';
+import type { LocalAdPlayer } from '@/lib/services/ads/localAdPlayer';
 
 export default function HouseFullScreenAd({ player }: { player: LocalAdPlayer }): ReactNode {
     const ad = useStore(player.playing);
@@ -26,7 +26,7 @@ export default function HouseFullScreenAd({ player }: { player: LocalAdPlayer })
             >
                 <View className="flex-row items-center justify-between">
                     <AdLabel />
-                    <ActionButton
+                    <LabelButton
                         kind={isEarned ? 'main' : 'hero'}
                         label="Close ad"
                         icon="close-outline"

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import Glyph from '@/components/ui/Glyph';
 import Typography from '@/components/ui/Typography';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 export default function FieldError({ message, className = '' }: { message: string; className?: string }): ReactNode {
     useAnnouncement(message);

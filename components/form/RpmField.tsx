@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import LabelledField from '@/components/form/LabelledField';
 import Typography from '@/components/ui/Typography';
-import type { LiveField } from '@/hooks/useCalculator';
+import type { LiveField } from '@/hooks/calculator/useCalculator';
 
 export default function RpmField(field: LiveField & { label: string; hint: string }): ReactNode {
     const dollar = (

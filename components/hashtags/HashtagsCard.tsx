@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import Card from '@/components/ui/Card';
 import Chip from '@/components/ui/Chip';
 import ChipCloud from '@/components/ui/ChipCloud';
@@ -55,7 +55,7 @@ export default function HashtagsCard({
                 </Typography>
             </View>
             <View className="flex-row flex-wrap gap-2">
-                <ActionButton
+                <LabelButton
                     kind="main"
                     label="Copy all"
                     icon="copy-outline"
@@ -63,7 +63,7 @@ export default function HashtagsCard({
                     onPress={() => onCopy(selected)}
                     className="grow"
                 />
-                <ActionButton
+                <LabelButton
                     label="Regenerate"
                     icon="shuffle-outline"
                     busy={isFetching}

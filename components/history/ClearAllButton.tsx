@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import Dialog from '@/components/ui/Dialog';
 
 export default function ClearAllButton({ onConfirm }: { onConfirm: () => void }): ReactNode {
@@ -13,7 +13,7 @@ export default function ClearAllButton({ onConfirm }: { onConfirm: () => void })
 
     return (
         <>
-            <ActionButton kind="link" label="Clear all" onPress={() => setIsAsking(true)} />
+            <LabelButton kind="link" label="Clear all" onPress={() => setIsAsking(true)} />
             {isAsking && (
                 <Dialog
                     title="Clear all estimates?"
@@ -21,7 +21,7 @@ export default function ClearAllButton({ onConfirm }: { onConfirm: () => void })
                     dismissLabel="Cancel"
                     onDismiss={() => setIsAsking(false)}
                 >
-                    <ActionButton kind="danger" label="Delete all" onPress={confirm} className="grow" />
+                    <LabelButton kind="danger" label="Delete all" onPress={confirm} className="grow" />
                 </Dialog>
             )}
         </>

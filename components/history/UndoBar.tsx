@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import Notice from '@/components/ui/Notice';
 import { showDollars } from '@/lib/utils/figures';
 import type { Calculation } from '@/types/calculation.types';
@@ -10,7 +10,7 @@ export default function UndoBar({ deleted, onUndo }: { deleted: Calculation; onU
     return (
         <View className="px-4 py-2">
             <Notice icon="trash-outline" title={`Deleted the ${showDollars(deleted.revenue)} estimate`}>
-                <ActionButton kind="link" label="Undo" onPress={onUndo} />
+                <LabelButton kind="link" label="Undo" onPress={onUndo} />
             </Notice>
         </View>
     );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import Card from '@/components/ui/Card';
 import GlyphButton from '@/components/ui/GlyphButton';
 import Typography from '@/components/ui/Typography';
@@ -34,7 +34,7 @@ export default function SuggestionsCard({ suggestions, onCopy, onMakeHashtags }:
                     <Typography variant="label" className="min-w-24 flex-1 py-2 text-left">
                         {keyword}
                     </Typography>
-                    <ActionButton
+                    <LabelButton
                         kind="link"
                         label="Make hashtags"
                         hint={keyword}

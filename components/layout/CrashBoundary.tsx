@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import StatusView from '@/components/ui/StatusView';
 
 interface CrashBoundaryProps {
@@ -30,7 +30,7 @@ export default class CrashBoundary extends Component<CrashBoundaryProps, { hasCr
                     title="Something went wrong"
                     advice="Your saved estimates and settings are safe."
                 >
-                    <ActionButton
+                    <LabelButton
                         kind="main"
                         label="Back to the app"
                         onPress={() => this.setState({ hasCrashed: false })}

@@ -10,7 +10,7 @@ import ColourScope from '@/components/ui/ColourScope';
 import { PALETTE } from '@/config/palette';
 import { FONT_FACES, FontsReadyContext, SchemeContext } from '@/context/look';
 import { useSetting } from '@/context/toolkit';
-import { systemChrome } from '@/lib/services/systemChrome';
+import { systemChrome } from '@/lib/services/device/systemChrome';
 
 const swapped = (uri: number): FontSource => ({ uri, display: FontDisplay.SWAP });
 

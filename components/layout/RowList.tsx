@@ -4,7 +4,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { KEYBOARD_BEHAVIOUR } from '@/components/ui/keyboardBehaviour';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { useAfterPaint } from '@/hooks/ui/useAfterPaint';
 
 export interface RowListProps<T> extends Pick<FlashListProps<T>, 'onEndReached' | 'refreshControl'> {
     rows: readonly T[];

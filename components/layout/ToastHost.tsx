@@ -5,7 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import Glyph, { type GlyphName } from '@/components/ui/Glyph';
 import Typography, { type Tone } from '@/components/ui/Typography';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useReducedMotion } from '@/hooks/ui/useReducedMotion';
 
 function toastOf(stripe: string, icon: GlyphName, tone: Tone): ToastConfig[string] {
     return function renderToast({ text1, isVisible }: ToastConfigParams<unknown>) {

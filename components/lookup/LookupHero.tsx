@@ -4,12 +4,12 @@ import { View, type InputModeOptions } from 'react-native';
 import FieldError from '@/components/form/FieldError';
 import InputBox from '@/components/form/InputBox';
 import TermsLine from '@/components/lookup/TermsLine';
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import Glyph, { type GlyphName } from '@/components/ui/Glyph';
 import GlyphButton from '@/components/ui/GlyphButton';
 import Hero from '@/components/ui/Hero';
 import Typography from '@/components/ui/Typography';
-import type { LookupField } from '@/hooks/useTypedLookup';
+import type { LookupField } from '@/hooks/lookup/useTypedLookup';
 
 interface LookupHeroProps {
     label: string;
@@ -57,7 +57,7 @@ export default function LookupHero({
                 {field.error && <FieldError message={field.error} className="rounded-xl bg-page p-3" />}
                 <View className="flex-row flex-wrap gap-2">
                     {inputMode === 'url' && (
-                        <ActionButton
+                        <LabelButton
                             kind="hero"
                             label="Paste"
                             icon="clipboard-outline"
@@ -65,7 +65,7 @@ export default function LookupHero({
                             className="grow"
                         />
                     )}
-                    <ActionButton
+                    <LabelButton
                         kind="main"
                         label={action}
                         icon="search-outline"

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import SampleOffer from '@/components/lookup/SampleOffer';
 import StatusView from '@/components/ui/StatusView';
-import type { TypedLookup } from '@/hooks/useTypedLookup';
+import type { TypedLookup } from '@/hooks/lookup/useTypedLookup';
 import type { LookupStatus } from '@/types/lookup.types';
 
 interface LookupIntroProps {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import type { GlyphName } from '@/components/ui/Glyph';
 import Notice from '@/components/ui/Notice';
 import SkeletonRows from '@/components/ui/SkeletonRows';
@@ -44,7 +44,7 @@ export default function LookupStatusView({ status, skeletonRows = 2, about }: Lo
                 title={prefix + titleOf(failure, subject)}
                 advice={FAILURE_COPY[failure].advice}
             >
-                <ActionButton
+                <LabelButton
                     kind={failure === 'notFound' ? 'plain' : 'main'}
                     label="Retry"
                     icon="refresh-outline"
@@ -61,7 +61,7 @@ export default function LookupStatusView({ status, skeletonRows = 2, about }: Lo
                     title={`${prefix}Showing a saved copy, ${showDate(savedCopyAt)}`}
                     detail={failure === 'offline' ? OFFLINE_WITH_DATA : failure && titleOf(failure, subject)}
                 >
-                    {failure && <ActionButton kind="link" label="Retry" onPress={refresh} />}
+                    {failure && <LabelButton kind="link" label="Retry" onPress={refresh} />}
                 </Notice>
             )}
             {isSample && !about && <Notice icon="flask-outline" title="Sample data" />}

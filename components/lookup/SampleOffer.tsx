@@ -5,7 +5,7 @@ import Card from '@/components/ui/Card';
 import Chip from '@/components/ui/Chip';
 import ChipCloud from '@/components/ui/ChipCloud';
 import Typography from '@/components/ui/Typography';
-import { useSamples } from '@/hooks/useSamples';
+import { useSamples } from '@/hooks/lookup/useSamples';
 import { regionName } from '@/lib/utils/regions';
 import { shortUrl } from '@/lib/utils/videoLinks';
 import type { Health } from '@/types/api.types';

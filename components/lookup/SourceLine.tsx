@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import TextLink from '@/components/ui/TextLink';
 import Typography from '@/components/ui/Typography';
-import { useToday } from '@/hooks/useToday';
-import { openExternal } from '@/lib/services/externalLinks';
+import { useToday } from '@/hooks/ui/useToday';
+import { openExternal } from '@/lib/services/device/externalLinks';
 import { showMoment } from '@/lib/utils/dates';
 import type { FetchedRecord } from '@/types/record.types';
 

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import Dialog from '@/components/ui/Dialog';
 import TextLink from '@/components/ui/TextLink';
 import Typography from '@/components/ui/Typography';
 import { GOOGLE_PRIVACY_URL, PRIVACY_NOTICE, YOUTUBE_TERMS_URL } from '@/data/notices';
-import { openExternal } from '@/lib/services/externalLinks';
+import { openExternal } from '@/lib/services/device/externalLinks';
 
 export default function TermsLine(): ReactNode {
     const [isReading, setIsReading] = useState(false);
@@ -27,7 +27,7 @@ export default function TermsLine(): ReactNode {
                     dismissLabel="Close"
                     onDismiss={() => setIsReading(false)}
                 >
-                    <ActionButton
+                    <LabelButton
                         label="Google’s privacy policy"
                         icon="open-outline"
                         onPress={() => openExternal(GOOGLE_PRIVACY_URL)}

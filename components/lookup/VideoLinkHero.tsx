@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import LookupHero from '@/components/lookup/LookupHero';
-import type { LookupField } from '@/hooks/useTypedLookup';
+import type { LookupField } from '@/hooks/lookup/useTypedLookup';
 
 export default function VideoLinkHero(props: { field: LookupField; busy: boolean }): ReactNode {
     return (

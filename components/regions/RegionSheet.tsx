@@ -7,7 +7,7 @@ import Dialog from '@/components/ui/Dialog';
 import Glyph from '@/components/ui/Glyph';
 import Typography from '@/components/ui/Typography';
 import { DEFERRED_PART_FAILED } from '@/data/notices';
-import { useDeferred } from '@/hooks/useDeferred';
+import { useDeferred } from '@/hooks/ui/useDeferred';
 import { regionFlag, regionName } from '@/lib/utils/regions';
 import { regionRows, type RegionRow } from '@/lib/utils/regionSearch';
 

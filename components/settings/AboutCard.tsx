@@ -6,7 +6,7 @@ import SectionHeading from '@/components/ui/SectionHeading';
 import TextLink from '@/components/ui/TextLink';
 import Typography from '@/components/ui/Typography';
 import { GOOGLE_PRIVACY_URL, INDEPENDENCE_NOTICE, PRIVACY_NOTICE, YOUTUBE_TERMS_URL } from '@/data/notices';
-import { openExternal } from '@/lib/services/externalLinks';
+import { openExternal } from '@/lib/services/device/externalLinks';
 
 export default function AboutCard(): ReactNode {
     return (

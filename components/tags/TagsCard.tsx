@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import Card from '@/components/ui/Card';
 import Chip from '@/components/ui/Chip';
 import ChipCloud from '@/components/ui/ChipCloud';
@@ -34,7 +34,7 @@ export default function TagsCard({ tags, onCopy, onCopyAll }: TagsCardProps): Re
                 <Typography variant="caption" tone="muted">{`${used} of ${TAG_CHARACTER_LIMIT} characters`}</Typography>
             </View>
             <Meter share={used / TAG_CHARACTER_LIMIT} />
-            <ActionButton
+            <LabelButton
                 kind="main"
                 label="Copy all tags"
                 icon="copy-outline"

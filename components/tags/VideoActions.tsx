@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 
 interface VideoActionsProps {
     viewCount?: number;
@@ -12,13 +12,13 @@ interface VideoActionsProps {
 export default function VideoActions({ viewCount, onSendViews, onOpenThumbnails }: VideoActionsProps): ReactNode {
     return (
         <View className="flex-row flex-wrap gap-2">
-            <ActionButton
+            <LabelButton
                 label="Send views to Calculator"
                 disabled={viewCount === undefined}
                 onPress={() => viewCount !== undefined && onSendViews(viewCount)}
                 className="grow"
             />
-            <ActionButton label="Open Thumbnails" onPress={onOpenThumbnails} className="grow" />
+            <LabelButton label="Open Thumbnails" onPress={onOpenThumbnails} className="grow" />
         </View>
     );
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import Card from '@/components/ui/Card';
 import Picture from '@/components/ui/Picture';
 import StatusView from '@/components/ui/StatusView';
 import Typography from '@/components/ui/Typography';
-import type { ThumbnailActions } from '@/hooks/useThumbnailActions';
+import type { ThumbnailActions } from '@/hooks/thumbnails/useThumbnailActions';
 import { thumbnailFileName } from '@/lib/utils/thumbnails';
 import type { LoadedThumbnail } from '@/types/video.types';
 
@@ -37,13 +37,13 @@ export default function ThumbnailGrid({ videoId, sizes, actions }: ThumbnailGrid
                             <Typography variant="label" className="text-center">
                                 {dimensions}
                             </Typography>
-                            <ActionButton
+                            <LabelButton
                                 label="Share"
                                 icon="share-outline"
                                 hint={dimensions}
                                 onPress={() => actions.share(picture)}
                             />
-                            <ActionButton
+                            <LabelButton
                                 label="Save to Photos"
                                 icon="download-outline"
                                 hint={dimensions}

@@ -6,8 +6,8 @@ import Segments from '@/components/ui/Segments';
 import StatusView from '@/components/ui/StatusView';
 import Typography from '@/components/ui/Typography';
 import { CHART_SIZE } from '@/config/limits';
-import type { Trends } from '@/hooks/useTrends';
-import { useToday } from '@/hooks/useToday';
+import type { Trends } from '@/hooks/trends/useTrends';
+import { useToday } from '@/hooks/ui/useToday';
 import { showMoment } from '@/lib/utils/dates';
 import { regionName } from '@/lib/utils/regions';
 

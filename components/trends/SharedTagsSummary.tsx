@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import CategoryMix from '@/components/trends/CategoryMix';
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import StatusView from '@/components/ui/StatusView';
 import Typography from '@/components/ui/Typography';
 import { TAG_CHARACTER_LIMIT } from '@/config/limits';
@@ -26,7 +26,7 @@ export default function SharedTagsSummary({ videos, isOverall, topTags, onCopy }
                     <Typography variant="caption" tone="muted" className="min-w-28 flex-1">
                         {`The top ${showCountOf(topTags.length, 'tag')} will fit YouTube’s ${TAG_CHARACTER_LIMIT} characters.`}
                     </Typography>
-                    <ActionButton
+                    <LabelButton
                         kind="main"
                         label="Copy top tags"
                         icon="copy-outline"

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import ChipChoice from '@/components/ui/ChipChoice';
 import Segments from '@/components/ui/Segments';
 import { CHARTED_CATEGORIES } from '@/data/categories';
-import type { TrendsControls } from '@/hooks/useTrends';
+import type { TrendsControls } from '@/hooks/trends/useTrends';
 
 const CATEGORIES = [
     { value: undefined, label: 'Overall' },

@@ -6,8 +6,8 @@ import GlyphButton from '@/components/ui/GlyphButton';
 import Hero from '@/components/ui/Hero';
 import Typography from '@/components/ui/Typography';
 import { REGION_FALLBACK_NOTICE } from '@/data/notices';
-import type { Charts } from '@/hooks/useCharts';
-import { useToday } from '@/hooks/useToday';
+import type { Charts } from '@/hooks/trends/useCharts';
+import { useToday } from '@/hooks/ui/useToday';
 import { showMoment } from '@/lib/utils/dates';
 
 interface TrendsHeroProps {

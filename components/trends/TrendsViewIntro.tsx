@@ -4,7 +4,7 @@ import ComparePanel from '@/components/trends/ComparePanel';
 import SharedTagsSummary from '@/components/trends/SharedTagsSummary';
 import VideosSummary from '@/components/trends/VideosSummary';
 import StatusView from '@/components/ui/StatusView';
-import type { Trends } from '@/hooks/useTrends';
+import type { Trends } from '@/hooks/trends/useTrends';
 
 interface TrendsViewIntroProps {
     trends: Trends;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import Typography from '@/components/ui/Typography';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/ui/useToday';
 import { showMoment } from '@/lib/utils/dates';
 import { showCountOf } from '@/lib/utils/figures';
 import type { Movement } from '@/lib/utils/movement';

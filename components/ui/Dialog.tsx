@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import ActionButton from '@/components/ui/ActionButton';
+import LabelButton from '@/components/ui/LabelButton';
 import Card from '@/components/ui/Card';
 import Overlay from '@/components/ui/Overlay';
 import Typography from '@/components/ui/Typography';
@@ -29,7 +29,7 @@ export default function Dialog({ title, paragraphs, dismissLabel, onDismiss, chi
                         ))}
                     </ScrollView>
                     <View className="flex-row flex-wrap gap-2 pt-1">
-                        <ActionButton label={dismissLabel} onPress={onDismiss} className="grow" />
+                        <LabelButton label={dismissLabel} onPress={onDismiss} className="grow" />
                         {children}
                     </View>
                 </Card>

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Glyph from '@/components/ui/Glyph';
-import { imageAddress } from '@/lib/services/backendAddress';
+import { imageAddress } from '@/lib/services/backend/backendAddress';
 
 interface PictureProps {
     url?: string;

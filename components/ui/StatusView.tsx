@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Card from '@/components/ui/Card';
 import Glyph, { type GlyphName } from '@/components/ui/Glyph';
 import Typography from '@/components/ui/Typography';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 interface StatusViewProps {
     icon: GlyphName;

@@ -1,3 +1,3 @@
-import { defer } from '@/lib/services/deferred';
+import { defer } from '@/lib/services/device/deferred';
 
 export const deferredGestures = defer(() => import('@/components/ui/gestureParts'));

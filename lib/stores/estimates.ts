@@ -8,7 +8,7 @@ import { createQueue } from '@/lib/stores/queue';
 import { calculationSchema, type Calculation, type EstimateValues } from '@/types/calculation.types';
 
 const PREFIX = 'estimate:';
-const PAGE_SIZE = 20;
+const ESTIMATES_PER_READ = 20;
 
 export interface EstimatesState {
     status: 'unopened' | 'open' | 'failed';
@@ -59,11 +59,11 @@ export function createEstimatesStore(makeRoom: () => Promise<boolean>): Estimate
     async function readPage(): Promise<void> {
         unreadKeys ??= (await disk.keys(PREFIX)).sort().reverse();
         const page = await Promise.allSettled(
-            unreadKeys.slice(0, PAGE_SIZE).map((key) => disk.read(key, calculationSchema)),
+            unreadKeys.slice(0, ESTIMATES_PER_READ).map((key) => disk.read(key, calculationSchema)),
         );
         if (page.length && page.every(({ status }) => status === 'rejected')) throw new Error('The storage is failing');
         const readable = page.flatMap((read) => (read.status === 'fulfilled' && read.value) || []);
-        unreadKeys = unreadKeys.slice(PAGE_SIZE);
+        unreadKeys = unreadKeys.slice(ESTIMATES_PER_READ);
         if (readable.length) list(readable);
         state.setState(({ unreadableCount }) => ({ unreadableCount: unreadableCount + page.length - readable.length }));
         if (!readable.length && unreadKeys.length) await readPage();
