@@ -51,6 +51,14 @@ module.exports = defineConfig([
         files: APP_FOLDERS.map((folder) => `${folder}/**/*.{ts,tsx}`),
         ignores: TESTS,
         rules: {
+            'no-restricted-imports': [
+                'error',
+                {
+                    name: 'react-native',
+                    importNames: ['Pressable'],
+                    message: 'Use Tappable, which guards against double taps.',
+                },
+            ],
             'no-restricted-globals': ['error', { name: 'crypto', message: HERMES }],
             'no-restricted-properties': [
                 'error',

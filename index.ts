@@ -1,3 +1,5 @@
+import '@/lib/services/device/nativeSetUp';
+
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 

@@ -5,7 +5,7 @@ const untranspiled =
     '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@gorhom|nativewind';
 
 const common = {
-    moduleNameMapper: { '\\.css$': '<rootDir>/testing/noStyles.js', '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: { '\\.css$': '<rootDir>/testing/emptyModule.js', '^@/(.*)$': '<rootDir>/$1' },
     modulePathIgnorePatterns: ['<rootDir>/dist/'],
 };
 
@@ -16,7 +16,7 @@ const phone = (platform) => ({
     testMatch: ['<rootDir>/{app,components,hooks}/**/*.test.tsx', '<rootDir>/lib/{services,stores}/**/*.test.ts'],
     setupFiles: ['<rootDir>/testing/phoneSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/testing/freshPhone.ts'],
-    resolver: 'react-native-reanimated/jest/resolver',
+    resolver: '<rootDir>/testing/resolver.js',
     transformIgnorePatterns: [
         `/node_modules/(?!(${untranspiled}))`,
         '/node_modules/react-native-reanimated/plugin/',

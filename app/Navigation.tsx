@@ -1,13 +1,16 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { focusedScreen } from '@/app/focusedScreen';
 import Tabs from '@/app/Tabs';
+import { APP_NAME } from '@/config/app';
 import { usePalette, useScheme } from '@/context/look';
 import { useSetting, useToolkit } from '@/context/toolkit';
-import type { ScreenName } from '@/types/navigation.types';
+import { watchIncomingLinks } from '@/lib/services/device/incomingLinks';
+import { parseVideoLink } from '@/lib/utils/videoLinks';
+import type { ScreenName, TabRoutes } from '@/types/navigation.types';
 
-const DOCUMENT_TITLE = { formatter: () => 'Creator Toolkit' };
+const DOCUMENT_TITLE = { formatter: () => APP_NAME };
 
 export default function Navigation(): ReactNode {
     const { analytics } = useToolkit();
@@ -30,8 +33,21 @@ export default function Navigation(): ReactNode {
         current.current = screen;
     }
 
+    const navigation = useNavigationContainerRef<TabRoutes>();
+    const [isReady, setIsReady] = useState(false);
+    useEffect(() => {
+        if (!isReady) return undefined;
+        return watchIncomingLinks((text) => {
+            const link = parseVideoLink(text);
+            const params = link.ok ? { videoId: link.value } : { refusedText: text };
+            navigation.navigate('TagsTab', { screen: 'Tags', params, pop: true });
+        });
+    }, [isReady, navigation]);
+
     return (
         <NavigationContainer
+            ref={navigation}
+            onReady={() => setIsReady(true)}
             theme={theme}
             documentTitle={DOCUMENT_TITLE}
             onStateChange={(state) => noteScreen(focusedScreen(state))}

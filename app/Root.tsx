@@ -4,19 +4,23 @@ import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react
 import { useEffect, useState, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { fetchDeferredParts } from '@/app/deferredScreens';
 import Navigation from '@/app/Navigation';
+import { readyForOffline } from '@/app/readyForOffline';
 import CrashBoundary from '@/components/layout/CrashBoundary';
+import GestureRoot from '@/components/layout/GestureRoot';
 import LookRoot from '@/components/layout/LookRoot';
 import ToastHost from '@/components/layout/ToastHost';
+import TapShield from '@/components/ui/TapShield';
 import { SECOND_MS } from '@/config/limits';
 import { ToolkitContext, type Toolkit } from '@/context/toolkit';
+import { createAdPacing } from '@/lib/services/ads/adPacing';
 import { afterPaint } from '@/lib/services/device/afterPaint';
 import { watchDeviceSignals } from '@/lib/services/device/deviceSignals';
+import { keepHouse } from '@/lib/services/device/housekeeping';
 import { createLookupSources } from '@/lib/services/lookups/lookupSources';
 import { describeCrash, withConsent } from '@/lib/services/telemetry/telemetry';
 import { watchUncaughtErrors } from '@/lib/services/telemetry/uncaughtErrors';
-import { createDeviceStores } from '@/lib/stores/deviceStores';
+import { createDeviceStores, followOtherWindows } from '@/lib/stores/deviceStores';
 import type { Services } from '@/types/services.types';
 
 // A browser has no insets to measure, and the provider would draw nothing until it had tried.
@@ -26,7 +30,6 @@ const NO_INSETS = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0
 const QUERY_DEFAULTS = {
     networkMode: 'always',
     retry: false,
-    staleTime: SECOND_MS,
     gcTime: SECOND_MS,
     refetchOnWindowFocus: false,
 } as const;
@@ -36,10 +39,12 @@ notifyManager.setScheduler(queueMicrotask);
 
 function createToolkit(services: Services): Toolkit {
     const stores = createDeviceStores();
+    const analytics = withConsent(services.analytics, stores.settings);
     return {
         ...services,
         ...stores,
-        analytics: withConsent(services.analytics, stores.settings),
+        analytics,
+        adPacing: createAdPacing(stores.settings, analytics),
         sources: createLookupSources(services.api, stores.cache),
         purse: { hasReward: false },
     };
@@ -48,29 +53,37 @@ function createToolkit(services: Services): Toolkit {
 export default function Root({ services }: { services: Services }): ReactNode {
     const [toolkit] = useState(() => createToolkit(services));
     const [queries] = useState(() => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }));
-    const { ads, crashes, settings, cache } = toolkit;
+    const { ads, crashes } = toolkit;
 
     useEffect(watchDeviceSignals, []);
     useEffect(
         () => watchUncaughtErrors((error, fatal) => crashes.report(describeCrash(error, 'global', fatal))),
         [crashes],
     );
+    useEffect(() => followOtherWindows(toolkit), [toolkit]);
+    // The first frame needs nothing that is stored, so it does not wait for it to be read and checked.
+    const [isPainted, setIsPainted] = useState(false);
+    useEffect(() => afterPaint(() => setIsPainted(true)), []);
     useEffect(() => {
-        // Reading what is stored builds the schemas, which the first frame does not need.
-        return afterPaint(() => void Promise.all([settings.load(), cache.dropExpired(), fetchDeferredParts()]));
-    }, [settings, cache]);
+        if (!isPainted) return undefined;
+        void toolkit.settings.load().then(readyForOffline);
+        return keepHouse(toolkit);
+    }, [isPainted, toolkit]);
 
     return (
         <ToolkitContext value={toolkit}>
             <QueryClientProvider client={queries}>
                 <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
-                    <LookRoot>
-                        <CrashBoundary onCrash={(error) => crashes.report(describeCrash(error, 'render', false))}>
-                            <Navigation />
-                            {ads.Overlay && <ads.Overlay />}
-                        </CrashBoundary>
-                        <ToastHost />
-                    </LookRoot>
+                    <GestureRoot>
+                        <LookRoot>
+                            <CrashBoundary onCrash={(error) => crashes.report(describeCrash(error, 'render', false))}>
+                                <Navigation />
+                                {ads.Overlay && <ads.Overlay />}
+                            </CrashBoundary>
+                            <ToastHost />
+                            <TapShield />
+                        </LookRoot>
+                    </GestureRoot>
                 </SafeAreaProvider>
             </QueryClientProvider>
         </ToolkitContext>

@@ -4,39 +4,48 @@ import {
     type BottomTabBarProps,
     type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { deferredScreen } from '@/app/deferredScreens';
-import TagsScreen from '@/app/tabs/TagsScreen';
+import { focusedScreen } from '@/app/focusedScreen';
+import TabStack from '@/app/TabStack';
 import TabScene from '@/components/layout/TabScene';
+import MyTagsUndo from '@/components/myTags/MyTagsUndo';
 import Glyph, { type GlyphName } from '@/components/ui/Glyph';
 import { useFontStyle, usePalette } from '@/context/look';
 import { useToolkit } from '@/context/toolkit';
 import { HAS_BANNER } from '@/data/adPlacement';
 import { useInterstitial } from '@/hooks/ads/useInterstitial';
-import { focusedScreen } from '@/app/focusedScreen';
-import type { TabRoutes } from '@/types/navigation.types';
+import type { HomeRoutes, TabRoutes } from '@/types/navigation.types';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 // The stock height clips Nunito's labels.
 const BAR_HEIGHT = 56;
 
-const ICONS: Record<keyof TabRoutes, GlyphName> = {
-    Tags: 'pricetags-outline',
-    Calculator: 'calculator-outline',
-    Keywords: 'key-outline',
-    Trends: 'trending-up-outline',
-    More: 'grid-outline',
-};
+function tabFor(home: keyof HomeRoutes, label: string, icon: GlyphName) {
+    const options: BottomTabNavigationOptions = {
+        tabBarLabel: label,
+        tabBarAccessibilityLabel: label,
+        tabBarIcon: ({ focused }) => <Glyph name={icon} tone={focused ? 'link' : 'muted'} size={24} />,
+        // A tab that is named for its screen always opens on it. More keeps its place.
+        popToTopOnBlur: home !== 'Menu',
+    };
+    const TabContent = (): ReactNode => (
+        <TabScene>
+            <TabStack home={home} />
+        </TabScene>
+    );
+    return { name: `${home}Tab` as const, options, component: TabContent };
+}
 
-const LATER_TABS = (['Calculator', 'Keywords', 'Trends', 'More'] as const).map((name) => ({
-    name,
-    component: deferredScreen(name),
-}));
-
-const renderScene = ({ children }: { children: ReactNode }): ReactElement => <TabScene>{children}</TabScene>;
+const TABS = [
+    tabFor('Tags', 'Tags', 'pricetags-outline'),
+    tabFor('Calculator', 'Calculator', 'calculator-outline'),
+    tabFor('Keywords', 'Keywords', 'key-outline'),
+    tabFor('Trends', 'Trends', 'trending-up-outline'),
+    tabFor('Menu', 'More', 'grid-outline'),
+];
 
 export default function Tabs(): ReactNode {
     const { Banner } = useToolkit().ads;
@@ -45,19 +54,9 @@ export default function Tabs(): ReactNode {
     const font = useFontStyle('bold');
     const { bottom } = useSafeAreaInsets();
 
-    const optionsOf = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
-        headerShown: false,
-        tabBarAccessibilityLabel: name,
-        tabBarIcon: ({ focused }) => <Glyph name={ICONS[name]} tone={focused ? 'link' : 'muted'} size={24} />,
-        tabBarInactiveTintColor: palette.muted,
-        tabBarLabelPosition: 'below-icon',
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { ...font, fontSize: 12, lineHeight: 16, marginHorizontal: -5, maxWidth: '120%' },
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
-    });
-
     const renderTabBar = (bar: BottomTabBarProps): ReactNode => (
         <>
+            <MyTagsUndo />
             {HAS_BANNER[focusedScreen(bar.state)] && <Banner />}
             <BottomTabBar {...bar} />
         </>
@@ -66,15 +65,20 @@ export default function Tabs(): ReactNode {
     return (
         <Tab.Navigator
             tabBar={renderTabBar}
-            screenLayout={renderScene}
-            screenOptions={({ route }) => optionsOf(route.name)}
+            screenOptions={{
+                headerShown: false,
+                tabBarInactiveTintColor: palette.muted,
+                tabBarLabelPosition: 'below-icon',
+                tabBarAllowFontScaling: false,
+                tabBarLabelStyle: { ...font, fontSize: 12, lineHeight: 16, marginHorizontal: -5, maxWidth: '120%' },
+                tabBarStyle: { height: BAR_HEIGHT + bottom },
+            }}
             screenListeners={({ navigation }) => ({
                 tabPress: () => void (navigation.isFocused() || offerInterstitial()),
             })}
         >
-            <Tab.Screen name="Tags" component={TagsScreen} />
-            {LATER_TABS.map(({ name, component }) => (
-                <Tab.Screen key={name} name={name} component={component} />
+            {TABS.map((tab) => (
+                <Tab.Screen key={tab.name} {...tab} />
             ))}
         </Tab.Navigator>
     );

@@ -5,6 +5,5 @@ import type { ScreenName } from '@/types/navigation.types';
 /** The screen that the user is looking at, given the tab navigator's state. */
 export function focusedScreen(tabs: NavigationState | undefined): ScreenName {
     const tab = tabs?.routes[tabs.index];
-    const name = tab?.name === 'More' ? (getFocusedRouteNameFromRoute(tab) ?? 'Menu') : tab?.name;
-    return (name ?? 'Tags') as ScreenName;
+    return (tab ? (getFocusedRouteNameFromRoute(tab) ?? tab.name.replace(/Tab$/, '')) : 'Tags') as ScreenName;
 }

@@ -45,16 +45,20 @@ export const MAX_HASHTAG_LENGTH = 100;
 
 const KB = 1000;
 
-/** What the device keeps. Together the budgets leave over 1 MB of Android's 6 MB for estimates. */
+/** What the device keeps. Together the budgets leave over 1 MB of Android's 6 MB for the user's own work. */
 export const DEVICE_CACHE = {
     video: { maxEntries: 200, maxBytes: 3400 * KB, freshForMs: DAY_MS },
     chart: { maxEntries: 40, maxBytes: 900 * KB, freshForMs: BACKEND_LIFETIME_MS.chart },
+    rising: { maxEntries: 10, maxBytes: 200 * KB, freshForMs: BACKEND_LIFETIME_MS.chart },
     search: { maxEntries: 20, maxBytes: 400 * KB, freshForMs: BACKEND_LIFETIME_MS.search },
     channel: { maxEntries: 30, maxBytes: 100 * KB, freshForMs: BACKEND_LIFETIME_MS.channel },
 } as const;
 
+export const MY_TAGS = { maxVideos: 50, maxOwnTags: 300, maxTagLength: 100 } as const;
+
 export const DEFAULT_RPM = '1.5';
 export const UNDO_MS = 5 * SECOND_MS;
+export const DOUBLE_TAP_MS = 400;
 export const RECENT_REGION_COUNT = 4;
 
 export const INTERSTITIAL_GAP_MS = 4 * MINUTE_MS;

@@ -1,13 +1,16 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
+import type { AdPacing } from '@/lib/services/ads/adPacing';
 import type { LookupSources } from '@/lib/services/lookups/lookupSources';
 import type { DeviceStores } from '@/lib/stores/deviceStores';
+import type { MyTagsState } from '@/lib/stores/myTags';
 import type { SettingsState } from '@/lib/stores/settings';
 import type { RewardPurse, Services } from '@/types/services.types';
 
 export interface Toolkit extends Services, DeviceStores {
     sources: LookupSources;
+    adPacing: AdPacing;
     purse: RewardPurse;
 }
 
@@ -21,4 +24,8 @@ export function useToolkit(): Toolkit {
 
 export function useSetting<Name extends keyof SettingsState>(name: Name): SettingsState[Name] {
     return useStore(useToolkit().settings.state, (settings) => settings[name]);
+}
+
+export function useMyTagsState<Part>(select: (state: MyTagsState) => Part): Part {
+    return useStore(useToolkit().myTags.state, select);
 }

@@ -2,6 +2,7 @@ import type { ScreenName } from '@/types/navigation.types';
 
 export const HAS_BANNER: Record<ScreenName, boolean> = {
     Tags: true,
+    MyTags: true,
     Calculator: true,
     Keywords: true,
     Trends: true,

@@ -1,3 +1,5 @@
+import { MY_TAGS } from '@/config/limits';
+
 export const LINK_PROBLEMS = {
     empty: 'Paste or type a video link first.',
     tooLong: 'That text is too long. Paste just the link.',
@@ -60,4 +62,20 @@ export const EARNINGS_PROBLEMS = {
     empty: 'Enter the earnings, such as 500.',
     tooLarge: 'Earnings can be at most $100,000,000,000.',
     notDecimal: 'Enter an amount, such as 1,234.50.',
+} as const;
+
+export const SOLVING_PROBLEMS = {
+    zeroRpm: 'At an RPM of 0, no number of views earns anything. Enter a higher RPM.',
+    zeroViews: 'An RPM needs at least 1 view.',
+    tooManyViews: 'That takes more than 100,000,000,000 views. Lower the earnings or raise the RPM.',
+    rpmTooHigh: 'That is an RPM over $1,000. Check the earnings and the views.',
+} as const;
+
+export const MY_TAGS_PROBLEMS = {
+    empty: 'Type a tag first, or several with commas between.',
+    longTag: `A tag has at most ${MY_TAGS.maxTagLength} characters. Put commas between tags.`,
+    tooMuchText: 'That text is too long. Add fewer tags at a time.',
+    tooManyTags: `My tags holds up to ${MY_TAGS.maxOwnTags} tags of your own. Remove some, or start over.`,
+    tooManyVideos: (held: number): string =>
+        `My tags holds up to ${MY_TAGS.maxVideos} videos and has ${held}. Copy your list, then start over.`,
 } as const;

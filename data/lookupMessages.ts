@@ -10,6 +10,7 @@ export const FAILURE_COPY: Record<FailureKind, FailureCopy> = {
         title: {
             video: "You're offline. Tags need a connection the first time.",
             chart: "You're offline. A chart needs a connection the first time.",
+            rising: "You're offline. Rising tags need a connection the first time.",
             channel: "You're offline. A channel needs a connection the first time.",
             search: "You're offline. Keywords need a connection the first time.",
             hashtags: "You're offline. Hashtags need a connection.",
@@ -20,6 +21,7 @@ export const FAILURE_COPY: Record<FailureKind, FailureCopy> = {
         title: {
             video: 'Video not found or not public',
             chart: 'YouTube has no chart for this category here',
+            rising: 'YouTube has no chart for this category here',
             channel: 'No channel found',
             search: 'Nothing found for this term',
             hashtags: 'Nothing found for this keyword',
@@ -29,6 +31,7 @@ export const FAILURE_COPY: Record<FailureKind, FailureCopy> = {
     unreachable: { title: "Can't reach the server", advice: 'Check your connection, then retry.' },
     timeout: { title: 'The request timed out', advice: 'The server did not answer in 10 seconds.' },
     quota: { title: 'Daily lookup limit reached, try later', advice: 'What you have already looked up still opens.' },
+    paced: { title: 'Updates are slower today, so that the daily lookup limit lasts' },
     tooFast: { title: 'Too many lookups at once', advice: 'Wait a minute, then retry.' },
     needsKey: {
         title: 'This lookup needs an API key',
@@ -43,3 +46,8 @@ export const FAILURE_COPY: Record<FailureKind, FailureCopy> = {
 };
 
 export const OFFLINE_WITH_DATA = "You're offline.";
+
+export function failureTitle(failure: FailureKind, subject: LookupSubject): string {
+    const { title } = FAILURE_COPY[failure];
+    return typeof title === 'string' ? title : title[subject];
+}

@@ -1,17 +1,27 @@
 const newDevice = () => ({
-    /** Null while the phone cannot tell. */
-    isConnected: true as boolean | null,
     region: 'US',
+    /** Android's API level. */
+    apiLevel: 29,
     clipboard: '',
+    /** iOS keeps a copied URL apart from text. */
+    copiedUrl: null,
     allowsClipboard: true,
     allowsPhotos: true,
     failsDownloads: false,
+    downloadMs: 0,
     /** What the image host answers, by address. Anything else loads at the size in its name. */
-    pictures: {} as Record<string, { status: number; width?: number; height?: number }>,
+    pictures: {} as Record<string, { status?: number; width?: number; height?: number; hangs?: boolean }>,
+    /** The cache folder, by URI. A download's content is the address that it came from. */
+    files: new Map<string, { content: string; lastModified: number }>(),
     photos: [] as string[],
+    /** The content of each file or message that reached the share sheet. */
     shared: [] as string[],
     /** The ad, permission and save steps, in the order that they happened. */
     steps: [] as string[],
+    launchUrl: null,
+    /** What another app has shared to this one, until it is cleared. */
+    incomingShare: null,
+    listeners: { url: new Set(), change: new Set() },
 });
 
 /** The phone around the app. Tests set its fields, and read what the app did to it. */
@@ -19,11 +29,12 @@ export const device = newDevice();
 
 export const resetDevice = () => void Object.assign(device, newDevice());
 
-const connectionListeners = new Set<(state) => void>();
+export const emit = (event, value) => device.listeners[event].forEach((listener) => listener(value));
 
-export function setConnected(isConnected) {
-    device.isConnected = isConnected;
-    connectionListeners.forEach((listener) => listener({ isConnected }));
+export function listen(event, listener) {
+    const listeners = device.listeners[event];
+    listeners?.add(listener);
+    return { remove: () => listeners?.delete(listener) };
 }
 
 export function pictureAt(url) {
@@ -34,37 +45,46 @@ export function pictureAt(url) {
     return { status: 200, width, height, ...device.pictures[url] };
 }
 
-const downloads = new Map<string, string>();
-
 class File {
-    uri: string;
+    constructor(_folder, name) {
+        Object.assign(this, { name, uri: `file:///cache/${name}` });
+    }
 
-    constructor(folder, name) {
-        this.uri = `${folder}/${name}`;
+    get exists() {
+        return device.files.has(this.uri);
+    }
+
+    get lastModified() {
+        return device.files.get(this.uri).lastModified;
+    }
+
+    async write(content) {
+        device.files.set(this.uri, { content, lastModified: Date.now() });
+    }
+
+    delete() {
+        device.files.delete(this.uri);
     }
 
     static async downloadFileAsync(url, file) {
+        if (device.downloadMs) await new Promise((resolve) => setTimeout(resolve, device.downloadMs));
         if (device.failsDownloads) throw new Error('Unable to download a file');
-        downloads.set(file.uri, url);
+        await file.write(url);
         return file;
     }
 }
+
+const cache = { list: () => [...device.files.keys()].map((uri) => new File(cache, uri.split('/').at(-1))) };
 
 function reachClipboard() {
     if (!device.allowsClipboard) throw new Error('The user refused');
 }
 
-/** The native modules, as far as the app uses them. Photos and shares are kept by the address they came from. */
+/** The native modules, as far as the app uses them. */
 export const modules = {
-    netInfo: {
-        configure: () => undefined,
-        addEventListener(listener) {
-            connectionListeners.add(listener);
-            listener({ isConnected: device.isConnected });
-            return () => connectionListeners.delete(listener);
-        },
-    },
     clipboard: {
+        hasStringAsync: async () => device.clipboard !== '',
+        getUrlAsync: async () => device.copiedUrl,
         async getStringAsync() {
             reachClipboard();
             return device.clipboard;
@@ -76,8 +96,12 @@ export const modules = {
         },
     },
     localization: { getLocales: () => [{ regionCode: device.region }] },
-    fileSystem: { File, Paths: { cache: 'file:///cache' } },
-    sharing: { shareAsync: async (uri) => void device.shared.push(downloads.get(uri)) },
+    fileSystem: { File, Paths: { cache } },
+    sharing: {
+        shareAsync: async (uri) => void device.shared.push(device.files.get(uri).content),
+        getSharedPayloads: () => (device.incomingShare ? [{ value: device.incomingShare, shareType: 'text' }] : []),
+        clearSharedPayloads: () => void (device.incomingShare = null),
+    },
     mediaLibrary: {
         async requestPermissionsAsync(writeOnly) {
             device.steps.push(writeOnly ? 'add-only permission' : 'full permission');
@@ -86,7 +110,7 @@ export const modules = {
         Asset: {
             async create(uri) {
                 device.steps.push('save');
-                device.photos.push(downloads.get(uri));
+                device.photos.push(device.files.get(uri).content);
             },
         },
     },

@@ -1,8 +1,8 @@
 import { cleanup, render } from '@testing-library/react-native';
 
 import Root from '@/app/Root';
-import { createLocalAds } from '@/components/ads/localAds';
 import { createLocalAnalytics, createLocalCrashReporter } from '@/lib/services/telemetry/telemetry';
+import { createFaultyAds } from '@/testing/faultyAds';
 import { createStandInApi } from '@/testing/standInApi';
 import { open, wait } from '@/testing/user';
 
@@ -13,7 +13,7 @@ import { open, wait } from '@/testing/user';
 export async function launchApp(screenName = 'Tags', { backend, ...replaced } = {}) {
     const services = {
         api: Object.assign(createStandInApi(), backend),
-        ads: createLocalAds(),
+        ads: createFaultyAds(),
         analytics: createLocalAnalytics(),
         crashes: createLocalCrashReporter(),
         ...replaced,

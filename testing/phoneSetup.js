@@ -12,13 +12,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./storage').asyncStorage);
-jest.mock('@react-native-community/netinfo', () => require('./device').modules.netInfo);
+jest.mock('@react-native-community/netinfo', () => require('./connection').netInfo);
 jest.mock('expo-clipboard', () => require('./device').modules.clipboard);
 jest.mock('expo-file-system', () => require('./device').modules.fileSystem);
 jest.mock('expo-localization', () => require('./device').modules.localization);
 jest.mock('expo-media-library', () => require('./device').modules.mediaLibrary);
 jest.mock('expo-sharing', () => require('./device').modules.sharing);
-jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ FontDisplay: {}, useFonts: () => [true] }));
 jest.mock('expo-splash-screen', () => ({ hide: () => undefined }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: async () => undefined }));

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { setConnected } from '@/testing/device';
+import { setConnected } from '@/testing/connection';
+import { emit } from '@/testing/device';
 import { linkTo } from '@/testing/records';
 
 const TABS = ['Tags', 'Calculator', 'Keywords', 'Trends', 'More'];
@@ -24,6 +25,13 @@ export async function happen(event) {
 
 export const goOffline = () => happen(() => setConnected(false));
 export const goOnline = () => happen(() => setConnected(true));
+
+/** Goes to another app for a while, and comes back. */
+export async function switchApps(awayMs = 0) {
+    await happen(() => emit('change', 'background'));
+    jest.setSystemTime(Date.now() + awayMs);
+    await happen(() => emit('change', 'active'));
+}
 
 export const control = (name, area) => (area ? within(area) : screen).getByRole(CONTROLS, { name });
 export const field = (label) => screen.getByLabelText(label);
@@ -77,9 +85,19 @@ export async function pickRegion(name, button = /^Region/) {
     await submit('Search regions', name, new RegExp(`^${name}`));
 }
 
+/** Picks an option in the sheet behind a Category or Length button. */
+export async function choose(button, option) {
+    await tap(new RegExp(`^${button}`));
+    await tap(option);
+}
+
 const wordsOf = (node) => (typeof node === 'string' ? [node] : node.children.flatMap(wordsOf));
 
-export const all = (testID) => screen.queryAllByTestId(testID);
+// A list keeps its cells where they are and moves them to their rows' places.
+const offsetOf = (node) => (node ? (node.props.index ?? offsetOf(node.parent)) : 0);
+
+/** The elements with this testID, from the top of the screen down. */
+export const all = (testID) => screen.queryAllByTestId(testID).sort((a, b) => offsetOf(a) - offsetOf(b));
 
 /** What each element with this testID reads, its pieces of text joined by ` | `. */
 export const texts = (testID) => all(testID).map((element) => wordsOf(element).join(' | '));

@@ -15,4 +15,5 @@ export const calculationSchema = z.object({
 });
 
 export type Calculation = z.infer<typeof calculationSchema>;
+export type CalculatorMode = 'revenue' | 'views' | 'rpm';
 export type EstimateValues = Pick<Calculation, 'label' | 'views' | 'rpm' | 'revenue'>;

@@ -1,12 +1,13 @@
 import type { FetchedRecord } from '@/types/record.types';
 
-export type LookupSubject = 'video' | 'chart' | 'channel' | 'search' | 'hashtags' | 'thumbnails';
+export type LookupSubject = 'video' | 'chart' | 'rising' | 'channel' | 'search' | 'hashtags' | 'thumbnails';
 
 export type FailureKind =
     | 'offline'
     | 'unreachable'
     | 'timeout'
     | 'quota'
+    | 'paced'
     | 'tooFast'
     | 'notFound'
     | 'needsKey'
@@ -24,6 +25,6 @@ export interface LookupStatus {
     /** When the record on screen was fetched, if it could not be confirmed as current. */
     savedCopyAt?: string;
     isSample: boolean;
-    /** Asks the backend now, however fresh the saved copy is. */
+    /** Asks the backend now, however fresh the saved copy is. Resolves with the record if it is a current one. */
     refresh: () => Promise<FetchedRecord | undefined>;
 }

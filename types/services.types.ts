@@ -5,6 +5,7 @@ import type { ChannelLookup } from '@/types/channel.types';
 import type { HashtagReply, HashtagRequest, KeywordResult } from '@/types/keywords.types';
 import type { FailureKind, LookupSubject } from '@/types/lookup.types';
 import type { ScreenName } from '@/types/navigation.types';
+import type { RisingReport } from '@/types/rising.types';
 import type { Chart } from '@/types/trends.types';
 import type { VideoLookup } from '@/types/video.types';
 
@@ -13,6 +14,7 @@ export interface ResearchApi {
     video(videoId: string): Promise<VideoLookup>;
     channel(handleOrId: string): Promise<ChannelLookup>;
     trends(region: string, category?: string): Promise<Chart>;
+    rising(region: string, category?: string): Promise<RisingReport>;
     suggest(term: string): Promise<KeywordResult>;
     hashtags(request: HashtagRequest): Promise<HashtagReply>;
     health(): Promise<Health>;
@@ -30,7 +32,7 @@ export interface AdService {
     showRewarded(onStatus: (status: RewardStatus) => void): void;
 }
 
-/** Whether an earned reward is still unspent. It outlives the screen, so a trip to the phone's Settings keeps it. */
+/** An earned reward that is still unspent. It outlives the screen, so a trip to the phone's Settings keeps it. */
 export interface RewardPurse {
     hasReward: boolean;
 }
@@ -41,7 +43,15 @@ export type UsageEvent =
     | { name: 'lookup_finished'; subject: LookupSubject; outcome: 'success' | FailureKind }
     | { name: 'copied'; what: 'tag' | 'tags' | 'keyword' | 'hashtags' }
     | { name: 'ad_shown'; format: 'interstitial' | 'rewarded' }
-    | { name: 'estimate_saved' | 'thumbnail_saved' | 'thumbnail_shared' };
+    | {
+          name:
+              | 'estimate_saved'
+              | 'estimate_shared'
+              | 'estimates_exported'
+              | 'tags_added'
+              | 'thumbnail_saved'
+              | 'thumbnail_shared';
+      };
 
 export interface Analytics {
     track(event: UsageEvent): void;

@@ -6,7 +6,6 @@ export const shelfIndexSchema = z.array(
     z.object({
         key: z.string(),
         bytes: countSchema,
-        /** The date of the oldest YouTube data in the record. */
         datedAt: instantSchema,
         sample: z.literal(true).optional(),
         /** Enough to list the record without reading it. */

@@ -24,12 +24,5 @@ export const chartSchema = z.object({
     ...fetchedRecordSchema.shape,
 });
 
-export const trackedChartSchema = z.object({
-    ...chartSchema.shape,
-    /** The last ranking seen on this device that differed from this one. */
-    previous: z.object({ fetchedAt: fetchedRecordSchema.shape.fetchedAt, videoIds: z.array(z.string()) }).optional(),
-});
-
 export type TrendItem = z.infer<typeof trendItemSchema>;
 export type Chart = z.infer<typeof chartSchema>;
-export type TrackedChart = z.infer<typeof trackedChartSchema>;

@@ -1,3 +1,4 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import ChannelCard from '@/components/channel/ChannelCard';
@@ -7,7 +8,9 @@ import LookupIntro from '@/components/lookup/LookupIntro';
 import LookupStatusView from '@/components/lookup/LookupStatusView';
 import SourceLine from '@/components/lookup/SourceLine';
 import { useChannel } from '@/hooks/channel/useChannel';
+import { useArrival } from '@/hooks/navigation/useArrival';
 import { channelUrl } from '@/lib/utils/channelInput';
+import type { StackRoutes } from '@/types/navigation.types';
 
 const EMPTY = {
     icon: 'person-circle-outline',
@@ -15,10 +18,11 @@ const EMPTY = {
     advice: 'Type its handle, with or without the @, or paste its link.',
 } as const;
 
-export default function ChannelScreen(): ReactNode {
+export default function ChannelScreen({ route }: NativeStackScreenProps<StackRoutes, 'Channel'>): ReactNode {
     const channel = useChannel();
     const { field, lookup } = channel;
     const { record } = lookup;
+    useArrival(route.params, ({ channelId }) => field.enter(channelId));
 
     return (
         <Page title="Channel">
@@ -28,8 +32,7 @@ export default function ChannelScreen(): ReactNode {
                 icon="person-outline"
                 action="Look up"
                 inputMode="url"
-                field={field}
-                busy={lookup.isLoading}
+                typed={channel}
             />
             <LookupStatusView status={lookup} />
             <LookupIntro typed={channel} samples="handles" empty={EMPTY} />

@@ -7,11 +7,10 @@ import LookupHero from '@/components/lookup/LookupHero';
 import LookupIntro from '@/components/lookup/LookupIntro';
 import LookupStatusView from '@/components/lookup/LookupStatusView';
 import SourceLine from '@/components/lookup/SourceLine';
-import { useArrival } from '@/hooks/navigation/useArrival';
 import { useCopy } from '@/hooks/ui/useCopy';
 import { useHashtags } from '@/hooks/hashtags/useHashtags';
 import { searchUrl } from '@/lib/utils/searchTerms';
-import type { MoreRoutes } from '@/types/navigation.types';
+import type { StackRoutes } from '@/types/navigation.types';
 
 const EMPTY = {
     icon: 'sparkles-outline',
@@ -19,12 +18,10 @@ const EMPTY = {
     advice: 'They come from the hashtags and tags of the videos that rank for it.',
 } as const;
 
-export default function HashtagsScreen({ route }: NativeStackScreenProps<MoreRoutes, 'Hashtags'>): ReactNode {
-    const hashtags = useHashtags();
-    const { field, lookup, selected, toggle } = hashtags;
-    const { record } = lookup;
+export default function HashtagsScreen({ route }: NativeStackScreenProps<StackRoutes, 'Hashtags'>): ReactNode {
+    const hashtags = useHashtags(route.params);
+    const { lookup, set, selected, toggle } = hashtags;
     const { copyHashtags } = useCopy();
-    useArrival(route.params, ({ keyword }) => field.enter(keyword));
 
     return (
         <Page title="Hashtags">
@@ -34,22 +31,21 @@ export default function HashtagsScreen({ route }: NativeStackScreenProps<MoreRou
                 icon="sparkles-outline"
                 action="Generate"
                 inputMode="text"
-                field={field}
-                busy={lookup.isLoading}
+                typed={hashtags}
             />
             <LookupStatusView status={lookup} />
             <LookupIntro typed={hashtags} samples="terms" empty={EMPTY} />
-            {record && (
+            {set && (
                 <>
                     <HashtagsCard
-                        set={record}
+                        set={set}
                         selected={selected}
-                        isFetching={lookup.isFetching}
+                        isFetching={hashtags.isRegenerating}
                         onToggle={toggle}
                         onCopy={copyHashtags}
-                        onRegenerate={lookup.refresh}
+                        onRegenerate={hashtags.regenerate}
                     />
-                    {record.foundCount > 0 && <SourceLine record={record} url={searchUrl(record.keyword)} />}
+                    {set.paddingCount < set.tags.length && <SourceLine record={set} url={searchUrl(set.keyword)} />}
                 </>
             )}
         </Page>

@@ -1,26 +1,23 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import ClearAllButton from '@/components/history/ClearAllButton';
 import EstimateRow from '@/components/history/EstimateRow';
-import UndoBar from '@/components/history/UndoBar';
 import PageFrame from '@/components/layout/PageFrame';
 import RowList from '@/components/layout/RowList';
+import ConfirmButton from '@/components/ui/ConfirmButton';
 import LabelButton from '@/components/ui/LabelButton';
-import { deferredGestures } from '@/components/ui/deferredGestures';
 import Notice from '@/components/ui/Notice';
 import SectionHeading from '@/components/ui/SectionHeading';
 import StatusView from '@/components/ui/StatusView';
 import Typography from '@/components/ui/Typography';
-import { useDeferred } from '@/hooks/ui/useDeferred';
+import UndoBar from '@/components/ui/UndoBar';
 import { useGoTo } from '@/hooks/navigation/useGoTo';
 import { useHistory } from '@/hooks/history/useHistory';
-import { showCountOf } from '@/lib/utils/figures';
+import { showCountOf, showDollars } from '@/lib/utils/figures';
 import type { HistoryRow } from '@/lib/utils/historyRows';
 
 export default function HistoryScreen(): ReactNode {
-    const { rows, status, undoable, unreadableCount, readMore, remove, undo, clear } = useHistory();
-    const Swipe = useDeferred(deferredGestures).part?.SwipeAway;
+    const { rows, today, status, undoable, unreadableCount, readMore, remove, undo, clear, exportAll } = useHistory();
     const goTo = useGoTo();
     const lastDeleted = undoable.at(-1);
 
@@ -28,7 +25,7 @@ export default function HistoryScreen(): ReactNode {
         row.kind === 'day' ? (
             <SectionHeading className="pt-1">{row.heading}</SectionHeading>
         ) : (
-            <EstimateRow calculation={row.calculation} onOpen={goTo.calculatorToEdit} onDelete={remove} Swipe={Swipe} />
+            <EstimateRow calculation={row.calculation} onOpen={goTo.calculatorToEdit} onDelete={remove} today={today} />
         );
 
     return (
@@ -61,15 +58,26 @@ export default function HistoryScreen(): ReactNode {
                     </StatusView>
                 )}
                 {rows.length > 0 && (
-                    <View className="-my-2 flex-row items-center justify-between">
-                        <Typography variant="caption" tone="muted" className="flex-1">
+                    <View className="-my-2 flex-row flex-wrap items-center justify-end">
+                        <Typography variant="caption" tone="muted" className="min-w-28 flex-1">
                             Tap to edit, or swipe left to remove.
                         </Typography>
-                        <ClearAllButton onConfirm={clear} />
+                        <LabelButton kind="link" label="Export" onPress={exportAll} />
+                        <ConfirmButton
+                            label="Clear all"
+                            question="Clear all estimates?"
+                            consequence="Every estimate in this list will be deleted. This cannot be undone."
+                            confirmLabel="Delete all"
+                            onConfirm={clear}
+                        />
                     </View>
                 )}
             </RowList>
-            {lastDeleted && <UndoBar deleted={lastDeleted} onUndo={undo} />}
+            <UndoBar
+                icon="trash-outline"
+                description={lastDeleted && `Deleted the ${showDollars(lastDeleted.revenue)} estimate`}
+                onUndo={undo}
+            />
         </PageFrame>
     );
 }

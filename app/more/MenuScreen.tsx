@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import Page from '@/components/layout/Page';
 import MenuCard from '@/components/ui/MenuCard';
-import type { MoreRoutes } from '@/types/navigation.types';
+import type { StackRoutes } from '@/types/navigation.types';
 
 const ENTRIES = [
     { title: 'Hashtags', detail: '50 from one keyword, ready to copy', icon: 'sparkles-outline' },
@@ -13,7 +13,7 @@ const ENTRIES = [
     { title: 'Settings', detail: 'Default RPM, theme, region, privacy', icon: 'settings-outline' },
 ] as const;
 
-export default function MenuScreen({ navigation }: NativeStackScreenProps<MoreRoutes, 'Menu'>): ReactNode {
+export default function MenuScreen({ navigation }: NativeStackScreenProps<StackRoutes, 'Menu'>): ReactNode {
     return (
         <Page>
             {ENTRIES.map((entry) => (

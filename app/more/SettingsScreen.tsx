@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import RpmField from '@/components/form/RpmField';
+import DollarField from '@/components/form/DollarField';
 import Page from '@/components/layout/Page';
 import RegionButton from '@/components/regions/RegionButton';
 import AboutCard from '@/components/settings/AboutCard';
@@ -26,7 +26,7 @@ export default function SettingsScreen(): ReactNode {
     return (
         <Page title="Settings">
             <Card>
-                <RpmField label="Default RPM" hint="For new estimates only" {...form.defaultRpm} />
+                <DollarField label="Default RPM" hint="For new estimates only" {...form.defaultRpm} />
             </Card>
             <Card className="gap-1 px-4 pb-3 pt-4">
                 <Typography variant="label">Theme</Typography>
@@ -34,7 +34,7 @@ export default function SettingsScreen(): ReactNode {
             </Card>
             <Card className="gap-1.5 p-4">
                 <Typography variant="label">Trends region</Typography>
-                <RegionButton title="Region" chosen={region} recent={recent} onPick={choose} />
+                <RegionButton variant="heading" title="Region" chosen={region} recent={recent} onPick={choose} />
                 {isFallback && (
                     <Typography variant="caption" tone="muted">
                         {REGION_FALLBACK_NOTICE}
@@ -51,7 +51,8 @@ export default function SettingsScreen(): ReactNode {
             </Card>
             <Card>
                 <Typography tone="muted">
-                    Removes the videos, charts, searches and channels kept for offline use. Estimates and settings stay.
+                    Removes the videos, charts, searches and channels kept for offline use. Estimates, My tags and
+                    settings stay.
                 </Typography>
                 <LabelButton kind="danger" label="Clear lookup cache" onPress={form.clearCache} />
             </Card>

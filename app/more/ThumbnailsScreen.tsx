@@ -10,6 +10,7 @@ import VideoLinkHero from '@/components/lookup/VideoLinkHero';
 import ThumbnailGrid from '@/components/thumbnails/ThumbnailGrid';
 import LabelButton from '@/components/ui/LabelButton';
 import Dialog from '@/components/ui/Dialog';
+import Notice from '@/components/ui/Notice';
 import SectionHeading from '@/components/ui/SectionHeading';
 import Typography from '@/components/ui/Typography';
 import { useArrival } from '@/hooks/navigation/useArrival';
@@ -17,7 +18,7 @@ import { useThumbnailActions } from '@/hooks/thumbnails/useThumbnailActions';
 import { useThumbnails } from '@/hooks/thumbnails/useThumbnails';
 import { openSystemSettings } from '@/lib/services/device/externalLinks';
 import { shortUrl, watchUrl } from '@/lib/utils/videoLinks';
-import type { MoreRoutes } from '@/types/navigation.types';
+import type { StackRoutes } from '@/types/navigation.types';
 
 const EMPTY = {
     icon: 'images-outline',
@@ -29,7 +30,7 @@ const PERMISSION_HELP = [
     'Creator Toolkit may not add to your photos. Allow that in Settings, then save again: you will not see another ad.',
 ];
 
-export default function ThumbnailsScreen({ route }: NativeStackScreenProps<MoreRoutes, 'Thumbnails'>): ReactNode {
+export default function ThumbnailsScreen({ route }: NativeStackScreenProps<StackRoutes, 'Thumbnails'>): ReactNode {
     const thumbnails = useThumbnails();
     const { field, lookup, video, sizes } = thumbnails;
     const actions = useThumbnailActions();
@@ -37,7 +38,7 @@ export default function ThumbnailsScreen({ route }: NativeStackScreenProps<MoreR
 
     return (
         <Page title="Thumbnails">
-            <VideoLinkHero field={field} busy={lookup.isLoading} />
+            <VideoLinkHero typed={thumbnails} />
             <LookupStatusView status={lookup} />
             <LookupIntro typed={thumbnails} samples="videos" empty={EMPTY} />
             {video && sizes && (
@@ -48,7 +49,17 @@ export default function ThumbnailsScreen({ route }: NativeStackScreenProps<MoreR
                             Saving plays a short ad first. Sharing does not.
                         </Typography>
                     </View>
-                    <ThumbnailGrid videoId={video.videoId} sizes={sizes} actions={actions} />
+                    {sizes.uncheckedCount > 0 && (
+                        <Notice icon="alert-circle-outline" title="Some sizes could not be checked">
+                            <LabelButton
+                                kind="link"
+                                label="Retry"
+                                busy={thumbnails.isProbing}
+                                onPress={thumbnails.probeAgain}
+                            />
+                        </Notice>
+                    )}
+                    <ThumbnailGrid videoId={video.videoId} sizes={sizes.loaded} actions={actions} />
                     <SourceLine record={video} url={watchUrl(video.videoId)} />
                 </>
             )}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
-import { SECOND_MS } from '@/config/limits';
+import { DAY_MS, SECOND_MS } from '@/config/limits';
 import { device } from '@/testing/device';
 import { launchApp } from '@/testing/launchApp';
 import { BREAD, CRUMB_CHANNEL, numbered, pictureUrl } from '@/testing/records';
@@ -9,9 +10,12 @@ import {
     control,
     extract,
     generate,
+    goOffline,
+    goOnline,
     lookUpChannel,
     open,
     search,
+    switchApps,
     tap,
     tapText,
     texts,
@@ -33,6 +37,26 @@ describe('Keywords', () => {
         expect(device.clipboard).toBe('easy bread');
         await tap('Make hashtags', all('suggestion-row')[1]);
         expect(api.calls.at(-1)).toEqual(['hashtags', expect.objectContaining({ keyword: 'easy bread' })]);
+    });
+
+    test('says how many videos it read and where they rank, and shows their titles whole', async () => {
+        await launchApp('Keywords');
+        await search('bread');
+        expect(screen.getByText(/of the top 2 videos for this term in the US/)).toBeOnTheScreen();
+        expect(screen.getByText(BREAD.title).props.numberOfLines).toBeUndefined();
+    });
+
+    test('finishes a search on reconnecting, but spends none by itself after a refusal', async () => {
+        const { api } = await launchApp('Keywords');
+        await goOffline();
+        await search('bread');
+        await goOnline();
+        expect(all('ranking-row')).toHaveLength(2);
+
+        api.failures.suggest = 'quota';
+        await search('cake');
+        await switchApps(2 * DAY_MS);
+        expect(api.calls).toHaveLength(2);
     });
 
     test('with searches spent, saved results and the other screens go on', async () => {
@@ -63,8 +87,8 @@ describe('Hashtags', () => {
         const { api } = await launchApp('Hashtags', { backend: { hashtagPool: ['rye', 'RYE', '!!!', 'wheat'] } });
         await generate('baking');
         expect(api.calls.map(([, { count }]) => count)).toEqual([50, 48]);
-        expect(texts('hashtag-chip').slice(0, 4)).toEqual(['#rye', '#wheat', '#baking', '#bakingtips']);
-        expect(screen.getByText(/these 48 are made from your keyword/)).toBeOnTheScreen();
+        expect(texts('hashtag-chip').slice(0, 4)).toEqual(['#baking', '#rye', '#wheat', '#bakingtips']);
+        expect(screen.getByText(/these 47 are made from your keyword/)).toBeOnTheScreen();
         await tap('Regenerate');
         expect(screen.getByText('There is no other set for this keyword.')).toBeOnTheScreen();
     });
@@ -74,10 +98,31 @@ describe('Hashtags', () => {
         await generate('baking');
         await tapText('#bake1');
         await tap('Copy all');
-        expect(device.clipboard).toBe(numbered('#bake', 50).slice(1).join(' '));
+        expect(device.clipboard).toBe(['#baking', ...numbered('#bake', 49).slice(1)].join(' '));
         await tap('Regenerate');
         await tap('Copy all');
-        expect(device.clipboard).toBe(numbered('#bake', 100).slice(50).join(' '));
+        expect(device.clipboard).toBe(['#baking', ...numbered('#bake', 98).slice(49)].join(' '));
+        await tap('Generate');
+        expect(texts('hashtag-chip')).toEqual(['#baking', ...numbered('#bake', 49)]);
+    });
+
+    test('Back returns to Keywords, and the choices are there on the way back in', async () => {
+        await launchApp('Keywords');
+        await search('bread');
+        await tap('Make hashtags', all('suggestion-row')[1]);
+        await tapText('#bake1');
+        await tap('Back');
+        await tap('Make hashtags', all('suggestion-row')[1]);
+        expect(screen.getByText('49 of 50 selected')).toBeOnTheScreen();
+    });
+
+    test('a Regenerate that fails says why, and keeps the set', async () => {
+        const { api } = await launchApp('Hashtags');
+        await generate('baking');
+        api.failures.hashtags = 'quota';
+        await tap('Regenerate');
+        expect(screen.getByText(LIMIT)).toBeOnTheScreen();
+        expect(all('hashtag-chip')).toHaveLength(50);
     });
 });
 
@@ -116,6 +161,50 @@ describe('Thumbnails', () => {
         await save();
         expect(device.photos).toHaveLength(count);
         expect(all('full-screen-ad')).toHaveLength(1);
+    });
+
+    test.each([
+        ['answers 503', { status: 503 }],
+        ['hangs', { hangs: true }],
+    ])('says that a size which %s could not be checked, and Retry finds it', async (_, fault) => {
+        device.pictures[pictureUrl(BREAD.videoId, 'maxres')] = fault;
+        await openSizes();
+        await wait(10 * SECOND_MS);
+        expect(screen.getByText('Some sizes could not be checked')).toBeOnTheScreen();
+        expect(all('thumbnail-tile')).toHaveLength(3);
+        device.pictures = {};
+        await tap('Retry');
+        expect([all('thumbnail-tile').length, screen.queryByText(/could not be checked/)]).toEqual([4, null]);
+    });
+
+    test('a second tap on Share during a slow download opens no second sheet', async () => {
+        await openSizes();
+        device.downloadMs = SECOND_MS;
+        await tap('Share', all('thumbnail-tile')[0]);
+        await tap('Share', all('thumbnail-tile')[0]);
+        await wait(2 * SECOND_MS);
+        expect(device.shared).toHaveLength(1);
+    });
+
+    test('a reward that a slow save is using pays for no other, and the download is deleted', async () => {
+        await openSizes();
+        device.downloadMs = 60 * SECOND_MS;
+        await save();
+        await watchAd();
+        await open('Thumbnails');
+        await extract(BREAD);
+        await save();
+        expect(all('full-screen-ad')).toHaveLength(1);
+        await wait(60 * SECOND_MS);
+        expect([device.photos.length, device.files.size]).toEqual([1, 0]);
+    });
+
+    test('Android 11 and later are asked for no permission', async () => {
+        device.apiLevel = 30;
+        await openSizes();
+        await save();
+        await watchAd();
+        expect(device.steps).toEqual(Platform.OS === 'android' ? ['save'] : ['add-only permission', 'save']);
     });
 
     test('says when there is no ad', async () => {

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS, SECOND_MS } from '@/config/limits';
 import { RPM_PROBLEMS, VIEWS_PROBLEMS } from '@/data/inputMessages';
 import { launchApp } from '@/testing/launchApp';
-import { BREAD } from '@/testing/records';
+import { BREAD, CAKE } from '@/testing/records';
 import { storage } from '@/testing/storage';
 import {
     all,
@@ -39,6 +39,13 @@ describe('typing', () => {
         expect(control('Save')).toBeDisabled();
         await fireEvent(field('Views'), 'blur');
         expect(texts('field-error')).toEqual([VIEWS_PROBLEMS.notWhole]);
+    });
+
+    test('a number pad has a Done key', async () => {
+        await launchApp('Calculator');
+        expect(
+            ['Views', 'RPM'].map((name) => field(name).props.returnKeyType ?? field(name).props.enterKeyHint),
+        ).toEqual(['done', 'done']);
     });
 
     test('what has two readings gets its message, and stays as typed', async () => {
@@ -82,6 +89,48 @@ describe('saving', () => {
         expect(texts('history-row')).toEqual([expect.stringContaining('RPM $1.50')]);
     });
 
+    test.each(['3', '1,500'])('typing %s as the default RPM leaves an unsaved estimate’s RPM alone', async (text) => {
+        await launchApp('Calculator');
+        await type('RPM', '7');
+        await open('Settings');
+        await type('Default RPM', text);
+        await open('Calculator');
+        expect(field('RPM')).toHaveDisplayValue('7');
+    });
+
+    test('another video’s views start afresh, grouped, with no label and the default RPM', async () => {
+        await launchApp();
+        await extract(CAKE);
+        await tap('Send views to Calculator');
+        await type('RPM', '9');
+        await type('Label', 'For the cake');
+        await tap('Views needed');
+        await open('Tags');
+        await extract(BREAD);
+        await tap('Send views to Calculator');
+        expect(['Views', 'RPM', 'Label'].map((name) => field(name).props.value)).toEqual(['1,234,567', '1.5', '']);
+    });
+
+    test.each([[['Clear all', 'Delete all']], [['Delete']]])(
+        'works again once the estimate has gone by %j',
+        async (taps) => {
+            await launchApp('Calculator');
+            await saveEstimate('1000');
+            await open('History');
+            for (const name of taps) await tap(name);
+            await tap('Go to Calculator');
+            await tap('Save');
+            expect(savedViews()).toEqual([1000]);
+        },
+    );
+
+    test('the next estimate does not inherit the saved one’s label', async () => {
+        await launchApp('Calculator');
+        await saveEstimate('1000', 'First');
+        await type('Views', '2000');
+        expect(field('Label')).toHaveDisplayValue('');
+    });
+
     test('a default RPM that turns invalid leaves nothing of the typing behind', async () => {
         const app = await launchApp('Settings');
         for (const text of ['2', '2,5', '2,50', '2,500']) await type('Default RPM', text);
@@ -100,17 +149,55 @@ describe('editing', () => {
         expect(savedViews()).toEqual([2000, 3000]);
     });
 
-    test('gives back the unsaved estimate that it interrupted', async () => {
+    test('keeps the saved figure in view, and stores it once however often Save is tapped', async () => {
+        await launchApp('Calculator');
+        await type('RPM', '2');
+        await saveEstimate('250000', 'Quote');
+        await open('History');
+        await tapText('Quote');
+        await type('RPM', '4');
+        await doubleTap('Save');
+        expect(texts('revenue')).toEqual(['$1,000.00']);
+        await type('RPM', '4.00');
+        await tap('Save');
+        expect(savedViews()).toEqual([250000]);
+    });
+
+    test.each(['Cancel', 'Save'])('gives back the unsaved estimate that it interrupted, after %s', async (ending) => {
         await launchApp('Calculator');
         await saveEstimate('1000', 'Old');
         await type('Views', '9000');
         await open('History');
         await tapText('Old');
-        await doubleTap('Save');
-        expect(savedViews()).toEqual([1000]);
-        await wait(SECOND_MS);
+        await tap(ending);
+        if (ending === 'Save') await tap('Bring it back');
         await tap('Save');
         expect(savedViews()).toEqual([1000, 9000]);
+    });
+
+    test('keeps what was typed when its own row is tapped again', async () => {
+        await editSavedEstimate();
+        await type('Views', '7777');
+        await open('History');
+        await tapText('Old');
+        expect(field('Views')).toHaveDisplayValue('7777');
+    });
+
+    test('Save as new keeps the original, and only an edited row says when it was', async () => {
+        await editSavedEstimate();
+        await type('Views', '2000');
+        await doubleTap('Save as new');
+        await open('History');
+        expect(texts('history-row')).toEqual([
+            'Old | $3.00 | 2,000 views · RPM $1.50',
+            'Old | $1.50 | 1,000 views · RPM $1.50',
+        ]);
+
+        jest.setSystemTime(Date.now() + 90 * 60 * SECOND_MS);
+        await tapText('$1.50');
+        await saveEstimate('4000', 'Revised');
+        await open('History');
+        expect(texts('history-row')[1]).toBe('Revised | $6.00 | 4,000 views · RPM $1.50 | Edited today 13:30');
     });
 
     test('ends when views are sent from Tags', async () => {

@@ -1,57 +1,50 @@
 import type { ReactNode } from 'react';
 
-import RevenueHero from '@/components/calculator/RevenueHero';
-import LabelledField from '@/components/form/LabelledField';
-import RpmField from '@/components/form/RpmField';
+import EstimateForm from '@/components/calculator/EstimateForm';
+import EstimateHero from '@/components/calculator/EstimateHero';
 import Page from '@/components/layout/Page';
 import LabelButton from '@/components/ui/LabelButton';
-import Card from '@/components/ui/Card';
 import Notice from '@/components/ui/Notice';
+import Segments from '@/components/ui/Segments';
 import { useCalculator } from '@/hooks/calculator/useCalculator';
 import { useGoTo } from '@/hooks/navigation/useGoTo';
 import { showDate } from '@/lib/utils/dates';
 
+const MODES = [
+    { value: 'revenue', label: 'Revenue' },
+    { value: 'views', label: 'Views needed' },
+    { value: 'rpm', label: 'My RPM' },
+] as const;
+
 export default function CalculatorScreen(): ReactNode {
-    const { views, rpm, label, estimate, editing, canSave, save, stopEditing } = useCalculator();
+    const calculator = useCalculator();
+    const { mode, estimate, target, problem, editing } = calculator;
     const goTo = useGoTo();
 
     return (
-        <Page>
-            <RevenueHero estimate={estimate} />
+        <Page topKey={calculator.arrivalCount}>
+            <Segments label="Work out" options={MODES} value={mode} onChange={calculator.setMode} />
+            <EstimateHero mode={mode} estimate={estimate} target={target} problem={problem} />
             {editing && (
                 <Notice
                     icon="create-outline"
                     title="Editing a saved estimate"
                     detail={`From ${showDate(editing.createdAt)}. Save updates it.`}
                 >
-                    <LabelButton kind="link" label="Cancel" onPress={stopEditing} />
+                    <LabelButton kind="link" label="Cancel" onPress={calculator.cancelEdit} />
                 </Notice>
             )}
-            <Card>
-                <LabelledField label="Views" inputMode="numeric" placeholder="e.g. 250000" {...views} />
-                <RpmField label="RPM" hint="Dollars per 1,000 views" {...rpm} />
-                <LabelledField
-                    label="Label"
-                    hint="Optional"
-                    placeholder="e.g. Sponsor quote"
-                    autoCapitalize="sentences"
-                    enterKeyHint="done"
-                    {...label}
-                />
-                <LabelButton
-                    kind="main"
-                    label="Save"
-                    icon="bookmark-outline"
-                    disabled={!canSave}
-                    onPress={save}
-                    className="mt-1"
-                />
-            </Card>
+            <EstimateForm calculator={calculator} />
+            {calculator.hasSetAside && (
+                <Notice icon="create-outline" title="You had an unsaved estimate here">
+                    <LabelButton kind="link" label="Bring it back" onPress={calculator.restoreSetAside} />
+                </Notice>
+            )}
             <LabelButton
                 kind="link"
                 label="See past estimates"
                 icon="time-outline"
-                onPress={() => goTo.more('History')}
+                onPress={() => goTo.over('History')}
             />
         </Page>
     );

@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
 
+import SharedTagsHeading from '@/components/keywords/SharedTagsHeading';
 import SuggestionsCard from '@/components/keywords/SuggestionsCard';
 import PageFrame from '@/components/layout/PageFrame';
+import RowList from '@/components/layout/RowList';
 import LookupHero from '@/components/lookup/LookupHero';
 import LookupIntro from '@/components/lookup/LookupIntro';
 import LookupStatusView from '@/components/lookup/LookupStatusView';
 import SourceLine from '@/components/lookup/SourceLine';
-import RankedList from '@/components/ranking/RankedList';
+import ListRowView from '@/components/ranking/ListRowView';
 import StatusView from '@/components/ui/StatusView';
-import { useCopy } from '@/hooks/ui/useCopy';
+import { useKeywords, type KeywordsRow } from '@/hooks/keywords/useKeywords';
+import { useAddToMyTags } from '@/hooks/myTags/useAddToMyTags';
 import { useGoTo } from '@/hooks/navigation/useGoTo';
-import { useKeywords } from '@/hooks/keywords/useKeywords';
-import { useOpenVideo } from '@/hooks/ranking/useOpenVideo';
+import { useRowActions } from '@/hooks/ranking/useRowActions';
+import { useCopy } from '@/hooks/ui/useCopy';
 import { searchUrl } from '@/lib/utils/searchTerms';
 
 const EMPTY = {
@@ -22,21 +25,29 @@ const EMPTY = {
 
 export default function KeywordsScreen(): ReactNode {
     const keywords = useKeywords();
-    const { field, lookup, rows, toggleTag } = keywords;
+    const { lookup, rows } = keywords;
     const { record } = lookup;
-    const { copyTag, copyKeyword } = useCopy();
+    const { copyKeyword } = useCopy();
+    const { addVideos } = useAddToMyTags();
+    const actions = useRowActions(record?.term ?? '');
     const goTo = useGoTo();
 
-    const openVideo = useOpenVideo(record);
+    async function addRanking(): Promise<void> {
+        if (await addVideos(record?.videos ?? [])) goTo.over('MyTags');
+    }
+
+    const renderRow = (row: KeywordsRow): ReactNode =>
+        row.kind === 'sharedTagsHeading' ? (
+            <SharedTagsHeading onAdd={() => void addRanking()} />
+        ) : (
+            <ListRowView showsWholeTitles row={row} actions={actions} videoTestID="ranking-row" />
+        );
 
     return (
         <PageFrame>
-            <RankedList
+            <RowList
                 rows={rows}
-                videoTestID="ranking-row"
-                onOpenVideo={openVideo}
-                onToggleTag={toggleTag}
-                onCopyTag={copyTag}
+                renderRow={renderRow}
                 footer={record && <SourceLine record={record} url={searchUrl(record.term)} />}
             >
                 <LookupHero
@@ -45,8 +56,7 @@ export default function KeywordsScreen(): ReactNode {
                     icon="key-outline"
                     action="Search"
                     inputMode="text"
-                    field={field}
-                    busy={lookup.isLoading}
+                    typed={keywords}
                 />
                 <LookupStatusView status={lookup} skeletonRows={4} />
                 <LookupIntro typed={keywords} samples="terms" empty={EMPTY} />
@@ -60,11 +70,12 @@ export default function KeywordsScreen(): ReactNode {
                 {!!record?.videos.length && (
                     <SuggestionsCard
                         suggestions={record.suggestions}
+                        videoCount={record.videoCount}
                         onCopy={copyKeyword}
-                        onMakeHashtags={(keyword) => goTo.more('Hashtags', { keyword })}
+                        onMakeHashtags={(keyword) => goTo.over('Hashtags', { keyword })}
                     />
                 )}
-            </RankedList>
+            </RowList>
         </PageFrame>
     );
 }

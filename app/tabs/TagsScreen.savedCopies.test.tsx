@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/config/limits';
+import { connection } from '@/testing/connection';
 import { device } from '@/testing/device';
 import { launchApp } from '@/testing/launchApp';
-import { ago, BREAD, CAKE } from '@/testing/records';
+import { ago, BREAD, CAKE, US_ROWS, videoOf } from '@/testing/records';
 import { storage } from '@/testing/storage';
-import { extract, goOffline, goOnline, happen, open, tap, tapText, texts } from '@/testing/user';
+import { all, extract, goOffline, goOnline, happen, open, switchApps, tap, tapText, texts } from '@/testing/user';
 
 const SAVED_COPY = 'Showing a saved copy, 6 Jan 2027';
 const OFFLINE = "You're offline. Tags need a connection the first time.";
@@ -45,7 +46,7 @@ describe('offline', () => {
     });
 
     test('is not assumed when the phone cannot tell', async () => {
-        device.isConnected = null;
+        connection.isConnected = null;
         await launchApp();
         await extract(BREAD);
 
@@ -118,11 +119,47 @@ describe('a saved copy', () => {
         expect(storage.keys(BREAD.videoId)).toEqual([]);
     });
 
-    test('is what an old record from the backend is called too', async () => {
-        await launchApp('Tags', { backend: { videos: [{ ...BREAD, fetchedAt: ago(3 * DAY_MS) }] } });
-        await extract(BREAD);
+    test.each([
+        ['quota_spent', 'Daily lookup limit reached, try later'],
+        ['youtube_unavailable', 'YouTube data is unavailable right now'],
+        ['paced', 'Updates are slower today, so that the daily lookup limit lasts'],
+    ])(
+        'is what a Refresh answered with an old record (%s) shows, with the reason and no success',
+        async (staleReason, message) => {
+            const { api } = await launchApp();
+            await extract(BREAD);
+            api.stamp = { fetchedAt: ago(0), staleReason };
+            await tap('Refresh');
+            expect(screen.getByText(SAVED_COPY)).toBeOnTheScreen();
+            expect(screen.getByText(message)).toBeOnTheScreen();
+            expect(screen.queryByText(/The latest data/)).toBeNull();
 
-        expect(screen.getByText('Showing a saved copy, 3 Jan 2027')).toBeOnTheScreen();
+            api.stamp = undefined;
+            await tap('Retry');
+            expect(screen.queryByText(/saved copy/)).toBeNull();
+        },
+    );
+
+    test('is not replaced by an older record that the backend falls back on', async () => {
+        const { api } = await returnAfter(MINUTE_MS);
+        Object.assign(api, { videos: [RETAGGED], stamp: { fetchedAt: ago(DAY_MS), staleReason: 'quota_spent' } });
+        await extract(BREAD);
+        await tap('Refresh');
+        expect(texts('tag-chip')).toEqual(BREAD.tags);
+    });
+
+    test('is not what a fresh lookup is called when the phone’s clock is two hours fast', async () => {
+        await launchApp('Tags', { backend: { stamp: { fetchedAt: ago(2 * HOUR_MS) } } });
+        await extract(BREAD);
+        expect([texts('tag-chip'), screen.queryByText(/saved copy/)]).toEqual([BREAD.tags, null]);
+    });
+
+    test('goes after 30 days while the app stays open, from the screen too', async () => {
+        await launchApp();
+        await extract(BREAD);
+        await goOffline();
+        await switchApps(31 * DAY_MS);
+        expect([storage.keys('cache:'), texts('tag-chip')]).toEqual([[], []]);
     });
 
     test('is not needed for a lookup to work', async () => {
@@ -184,5 +221,76 @@ describe('a backend without a key', () => {
         await app.restart();
         expect(screen.queryByText(/Sample data/)).toBeNull();
         expect(storage.keys(':cache:')).toEqual([]);
+    });
+});
+
+describe('Clear lookup cache', () => {
+    async function clear() {
+        await open('Settings');
+        await tap('Clear lookup cache');
+    }
+
+    test('stays cleared after a trip to another app, a reconnect and a return to Tags', async () => {
+        const { api } = await launchApp();
+        await extract(BREAD);
+        await open('Trends');
+        await clear();
+        api.calls = [];
+        await switchApps();
+        await goOffline();
+        await goOnline();
+        await open('Tags');
+        expect([api.calls, storage.keys('cache:'), texts('tag-chip')]).toEqual([[], [], []]);
+
+        await open('Trends');
+        expect(all('trend-row')).toHaveLength(US_ROWS.length);
+    });
+
+    test('is not undone by a reply that was on its way', async () => {
+        const { api } = await launchApp();
+        const release = api.hold('video');
+        await extract(BREAD);
+        await clear();
+        await happen(release);
+        expect(storage.keys('cache:')).toEqual([]);
+    });
+
+    test.each([
+        ['at once', clear],
+        ['or else a sweep an hour later', () => switchApps(HOUR_MS + MINUTE_MS)],
+    ])('deletes shared thumbnails %s, and no other library’s files', async (_, tidy) => {
+        device.files.set('file:///cache/other.tmp', { lastModified: 0 });
+        await launchApp('Thumbnails');
+        await extract(BREAD);
+        await tap('Share', all('thumbnail-tile')[0]);
+        await switchApps(MINUTE_MS);
+        expect(device.files.size).toBe(2);
+        await tidy();
+        expect([...device.files.keys()]).toEqual(['file:///cache/other.tmp']);
+    });
+});
+
+describe('a video opened from a chart', () => {
+    const speedrun = videoOf('usgame00001', { tags: ['old tag'] });
+
+    test('shows its row’s tags when the saved lookup is older, and is asked for again', async () => {
+        const app = await launchApp('Tags', { backend: { videos: [speedrun] } });
+        await extract(speedrun);
+        await app.restart('Trends', HOUR_MS);
+        app.api.videos = [{ ...speedrun, tags: ['newest'] }];
+        const release = app.api.hold('video');
+        await tapText('Speedrun');
+        expect(texts('tag-chip')).toEqual(['Gaming', 'speedrun']);
+        await happen(release);
+        expect(texts('tag-chip')).toEqual(['newest']);
+    });
+
+    test('does not show its tags again on Retry, once it is known not to be public', async () => {
+        const { api } = await launchApp('Trends');
+        await tapText('Speedrun');
+        expect(screen.getByText('Video not found or not public')).toBeOnTheScreen();
+        api.hold('video');
+        await tap('Retry');
+        expect(texts('tag-chip')).toEqual([]);
     });
 });

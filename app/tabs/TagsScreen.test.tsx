@@ -1,11 +1,27 @@
-import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking, Platform, StyleSheet } from 'react-native';
 
 import { LINK_PROBLEMS } from '@/data/inputMessages';
-import { device } from '@/testing/device';
+import { device, emit } from '@/testing/device';
 import { launchApp } from '@/testing/launchApp';
 import { BREAD, CAKE, linkTo, videoOf } from '@/testing/records';
-import { control, extract, field, happen, submit, tap, tapText, texts } from '@/testing/user';
+import {
+    all,
+    control,
+    extract,
+    field,
+    happen,
+    goOffline,
+    goOnline,
+    open,
+    submit,
+    switchApps,
+    tap,
+    tapText,
+    texts,
+    type,
+    wait,
+} from '@/testing/user';
 
 describe('Paste', () => {
     test('acceptance 5: a pasted short link shows the video and its tags at once', async () => {
@@ -28,6 +44,13 @@ describe('Paste', () => {
         expect(texts('field-error')).toEqual([LINK_PROBLEMS.notLink]);
         expect(field('Video link')).toHaveDisplayValue('hello world');
         expect(api.calls).toEqual([]);
+    });
+
+    test('takes a link that iOS holds as a URL and not as text', async () => {
+        await launchApp();
+        device.copiedUrl = linkTo(BREAD);
+        await tap('Paste');
+        expect(texts('tag-chip')).toEqual(Platform.OS === 'ios' ? BREAD.tags : []);
     });
 
     test('lifts the link out of share text', async () => {
@@ -97,6 +120,31 @@ describe('the card', () => {
         expect(texts('revenue')).toEqual([revenue]);
     });
 
+    test.each([
+        ['Open Thumbnails', '1280 × 720'],
+        ['Crumb Kitchen', '48,200'],
+    ])('%s opens over it, and Back returns to it', async (name, sign) => {
+        await launchApp();
+        await extract(BREAD);
+        await tap(name);
+        expect(screen.getByText(sign)).toBeOnTheScreen();
+        await tap('Back');
+        expect(texts('tag-chip')).toEqual(BREAD.tags);
+    });
+
+    test.each([
+        ['a reconnect', () => goOffline().then(goOnline)],
+        ['a return to the tab', () => open('Calculator').then(() => open('Tags'))],
+    ])('tries a failed picture again after %s', async (_, comeBack) => {
+        await launchApp();
+        await extract(BREAD);
+        const pictures = () => screen.container.queryAll((node) => node.type === 'Image' && node.props.recyclingKey);
+        for (const picture of pictures()) await fireEvent(picture, 'error');
+        expect(pictures()).toEqual([]);
+        await comeBack();
+        expect(pictures()).toHaveLength(2);
+    });
+
     test('expands the description, and opens the video on YouTube', async () => {
         const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
         await launchApp();
@@ -136,6 +184,14 @@ describe('the field', () => {
         expect(api.calls).toHaveLength(1);
     });
 
+    test('keeps its font as the first character is typed, which composing on iOS depends on', async () => {
+        await launchApp();
+        const font = () => StyleSheet.flatten(field('Video link').props.style).fontFamily;
+        const whenEmpty = font();
+        await type('Video link', 'ぱ');
+        expect([whenEmpty, font()]).toEqual(['Nunito_500Medium', 'Nunito_500Medium']);
+    });
+
     test('is emptied by Clear, along with the card', async () => {
         await launchApp();
         await extract(BREAD);
@@ -166,4 +222,58 @@ describe('a slow reply', () => {
 
         expect(texts('tag-chip')).toEqual(CAKE.tags);
     });
+});
+
+describe('a link from outside', () => {
+    const deepLink = (text) => `creator-toolkit://?link=${encodeURIComponent(text)}`;
+
+    test('opens its tags from a cold start, and not again on a return to the app', async () => {
+        device.launchUrl = deepLink(`Look ${linkTo(BREAD)}`);
+        await launchApp();
+        expect(texts('tag-chip')).toEqual(BREAD.tags);
+        await tap('Clear');
+        await switchApps();
+        expect(texts('tag-chip')).toEqual([]);
+    });
+
+    test('opens while running, from any screen and as often as it comes', async () => {
+        await launchApp('Settings');
+        await happen(() => emit('url', { url: deepLink(linkTo(CAKE)) }));
+        expect(texts('tag-chip')).toEqual(CAKE.tags);
+        await extract(BREAD);
+        await tap('Open Thumbnails');
+        await happen(() => emit('url', { url: deepLink(linkTo(CAKE)) }));
+        expect(texts('tag-chip')).toEqual(CAKE.tags);
+    });
+
+    test('that is bad gets the field’s own error and makes no request', async () => {
+        device.launchUrl = deepLink('https://www.youtube.com/playlist?list=PL01');
+        const { api } = await launchApp();
+        expect([texts('field-error'), api.calls]).toEqual([[LINK_PROBLEMS.playlist], []]);
+    });
+
+    test('shared on Android opens with no tap, cold or running, and is used once', async () => {
+        const expected = (video) => (Platform.OS === 'android' ? video.tags : []);
+        Object.assign(device, {
+            launchUrl: 'creator-toolkit://expo-sharing',
+            incomingShare: `Watch ${linkTo(BREAD)}?si=x`,
+        });
+        const app = await launchApp();
+        expect(texts('tag-chip')).toEqual(expected(BREAD));
+        await app.restart();
+        expect(texts('tag-chip')).toEqual([]);
+
+        device.incomingShare = linkTo(CAKE);
+        await happen(() => emit('url', { url: device.launchUrl }));
+        expect(texts('tag-chip')).toEqual(expected(CAKE));
+    });
+});
+
+test('the spot of a press is covered for the length of a double tap', async () => {
+    await launchApp();
+    await fireEvent.press(control('Paste'), { nativeEvent: { pageX: 100, pageY: 200 } });
+    await wait(150);
+    expect(all('tap-shield')[0]).toHaveStyle({ left: 76, top: 176, width: 48, height: 48 });
+    await wait(200);
+    expect(all('tap-shield')).toEqual([]);
 });

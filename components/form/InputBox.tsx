@@ -33,6 +33,8 @@ export default function InputBox({
                 autoCapitalize="none"
                 autoCorrect={false}
                 autoComplete="off"
+                // This is also what gives an iOS number pad its Done key.
+                enterKeyHint="done"
                 {...input}
                 aria-label={label}
                 aria-invalid={isInvalid}
@@ -44,7 +46,8 @@ export default function InputBox({
                     onBlur?.(event);
                 }}
                 className="min-h-12 min-w-0 flex-1 py-2 pl-0 pr-2 text-[16px] text-ink web:outline-none"
-                style={useFontStyle(input.value ? 'bold' : 'regular')}
+                // One font throughout: a change while typing breaks the composing of Japanese, Korean and Chinese on iOS.
+                style={useFontStyle('regular')}
             />
             {trailing}
         </View>

@@ -8,9 +8,10 @@ import Typography from '@/components/ui/Typography';
 interface LabelledFieldProps extends InputBoxProps {
     hint?: string;
     error?: string;
+    echo?: string;
 }
 
-export default function LabelledField({ hint, error, ...input }: LabelledFieldProps): ReactNode {
+export default function LabelledField({ hint, error, echo, ...input }: LabelledFieldProps): ReactNode {
     return (
         <View className="gap-1.5">
             <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
@@ -22,6 +23,11 @@ export default function LabelledField({ hint, error, ...input }: LabelledFieldPr
                 )}
             </View>
             <InputBox {...input} accessibilityHint={hint} isInvalid={error !== undefined} />
+            {echo && (
+                <Typography testID="field-echo" variant="caption" tone="muted">
+                    {echo}
+                </Typography>
+            )}
             {error && <FieldError message={error} />}
         </View>
     );

@@ -25,7 +25,8 @@ export default function HashtagsCard({
     onCopy,
     onRegenerate,
 }: HashtagsCardProps): ReactNode {
-    const { tags, foundCount, repeated } = set;
+    const { tags, paddingCount, repeated } = set;
+    const foundCount = tags.length - paddingCount;
     const padding = tags.slice(foundCount);
     const chips = (hashtags: string[]): ReactNode => (
         <ChipCloud>
@@ -79,7 +80,7 @@ export default function HashtagsCard({
                             Padding
                         </Typography>
                         <Typography variant="caption" tone="muted">
-                            {`The ranking videos gave ${foundCount || 'none'}, so these ${padding.length} are made from your keyword.`}
+                            {`The ranking videos gave ${foundCount ? 'too few' : 'none'}, so these ${padding.length} are made from your keyword.`}
                         </Typography>
                     </View>
                     {chips(padding)}

@@ -5,14 +5,23 @@ import LabelButton from '@/components/ui/LabelButton';
 import Card from '@/components/ui/Card';
 import GlyphButton from '@/components/ui/GlyphButton';
 import Typography from '@/components/ui/Typography';
+import { showCountOf } from '@/lib/utils/figures';
 
 interface SuggestionsCardProps {
     suggestions: readonly string[];
+    /** Absent from a copy that an earlier release saved. */
+    videoCount?: number;
     onCopy: (keyword: string) => void;
     onMakeHashtags: (keyword: string) => void;
 }
 
-export default function SuggestionsCard({ suggestions, onCopy, onMakeHashtags }: SuggestionsCardProps): ReactNode {
+export default function SuggestionsCard({
+    suggestions,
+    videoCount,
+    onCopy,
+    onMakeHashtags,
+}: SuggestionsCardProps): ReactNode {
+    const videos = videoCount === undefined ? 'videos' : showCountOf(videoCount, 'video');
     return (
         <Card className="">
             <View className="p-4">
@@ -21,7 +30,7 @@ export default function SuggestionsCard({ suggestions, onCopy, onMakeHashtags }:
                 </Typography>
                 <Typography variant="caption" tone="muted">
                     {suggestions.length
-                        ? 'Phrases that recur in the tags and titles of the top 50 videos for this term, best first. They are this app’s own count, not search volumes.'
+                        ? `Phrases that recur in the tags and titles of the top ${videos} for this term in the US, best first. They are this app’s own count, not search volumes.`
                         : 'No phrase recurs in the tags and titles of these videos. Try a broader term.'}
                 </Typography>
             </View>
@@ -35,7 +44,7 @@ export default function SuggestionsCard({ suggestions, onCopy, onMakeHashtags }:
                         {keyword}
                     </Typography>
                     <LabelButton
-                        kind="link"
+                        kind="quiet"
                         label="Make hashtags"
                         hint={keyword}
                         onPress={() => onMakeHashtags(keyword)}

@@ -9,35 +9,42 @@ import Glyph, { type GlyphName } from '@/components/ui/Glyph';
 import GlyphButton from '@/components/ui/GlyphButton';
 import Hero from '@/components/ui/Hero';
 import Typography from '@/components/ui/Typography';
-import type { LookupField } from '@/hooks/lookup/useTypedLookup';
+import type { TypedLookup } from '@/hooks/lookup/useTypedLookup';
+import type { LookupStatus } from '@/types/lookup.types';
 
-interface LookupHeroProps {
+export interface LookupHeroProps {
     label: string;
     placeholder: string;
     icon: GlyphName;
     action: string;
     /** A field for links gets the link keypad and a Paste button. */
     inputMode: Extract<InputModeOptions, 'url' | 'text'>;
-    field: LookupField;
-    busy: boolean;
+    typed: Pick<TypedLookup<unknown>, 'field' | 'lookupKey'> & { lookup: LookupStatus };
+    /** Further buttons. */
+    children?: ReactNode;
 }
 
-/** Where every typed lookup starts. */
+/** Where every typed lookup starts. Once there is a result it shrinks, so that the result gets the screen. */
 export default function LookupHero({
     label,
     placeholder,
     icon,
     action,
     inputMode,
-    field,
-    busy,
+    typed,
+    children,
 }: LookupHeroProps): ReactNode {
+    const { field, lookup, lookupKey } = typed;
+    const isCompact = lookupKey !== undefined;
+    const hasIcons = !children;
     return (
-        <View className="-mb-3">
-            <Hero gradient>
-                <Typography role="heading" variant="title" tone="on-hero" className="max-w-[75%]">
-                    {label}
-                </Typography>
+        <View className={isCompact ? '' : '-mb-2'}>
+            <Hero gradient={!isCompact} isCompact={isCompact}>
+                {!isCompact && (
+                    <Typography role="heading" variant="title" tone="on-hero" className="max-w-[75%]">
+                        {label}
+                    </Typography>
+                )}
                 <InputBox
                     label={label}
                     placeholder={placeholder}
@@ -60,22 +67,23 @@ export default function LookupHero({
                         <LabelButton
                             kind="hero"
                             label="Paste"
-                            icon="clipboard-outline"
+                            icon={hasIcons ? 'clipboard-outline' : undefined}
                             onPress={field.paste}
                             className="grow"
                         />
                     )}
                     <LabelButton
-                        kind="main"
+                        kind={isCompact && children ? 'hero' : 'main'}
                         label={action}
-                        icon="search-outline"
-                        busy={busy}
+                        icon={hasIcons ? 'search-outline' : undefined}
+                        busy={hasIcons && lookup.isLoading}
                         onPress={field.submit}
                         className="grow"
                     />
+                    {children}
                 </View>
             </Hero>
-            <TermsLine />
+            {!isCompact && <TermsLine />}
         </View>
     );
 }

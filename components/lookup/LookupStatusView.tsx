@@ -5,22 +5,18 @@ import type { GlyphName } from '@/components/ui/Glyph';
 import Notice from '@/components/ui/Notice';
 import SkeletonRows from '@/components/ui/SkeletonRows';
 import StatusView from '@/components/ui/StatusView';
-import { FAILURE_COPY, OFFLINE_WITH_DATA } from '@/data/lookupMessages';
+import { FAILURE_COPY, failureTitle, OFFLINE_WITH_DATA } from '@/data/lookupMessages';
 import { showDate } from '@/lib/utils/dates';
-import type { FailureKind, LookupStatus, LookupSubject } from '@/types/lookup.types';
+import type { FailureKind, LookupStatus } from '@/types/lookup.types';
 
 const ICONS: Partial<Record<FailureKind, GlyphName>> = {
     offline: 'cloud-offline-outline',
     unreachable: 'cloud-offline-outline',
     notFound: 'help-circle-outline',
     quota: 'hourglass-outline',
+    paced: 'hourglass-outline',
     needsKey: 'key-outline',
 };
-
-function titleOf(failure: FailureKind, subject: LookupSubject): string {
-    const { title } = FAILURE_COPY[failure];
-    return typeof title === 'string' ? title : title[subject];
-}
 
 interface LookupStatusViewProps {
     status: LookupStatus;
@@ -41,7 +37,7 @@ export default function LookupStatusView({ status, skeletonRows = 2, about }: Lo
             <StatusView
                 isProblem
                 icon={icon}
-                title={prefix + titleOf(failure, subject)}
+                title={prefix + failureTitle(failure, subject)}
                 advice={FAILURE_COPY[failure].advice}
             >
                 <LabelButton
@@ -55,13 +51,13 @@ export default function LookupStatusView({ status, skeletonRows = 2, about }: Lo
     }
     return (
         <>
-            {savedCopyAt && (
+            {failure && savedCopyAt && (
                 <Notice
-                    icon={failure ? icon : 'time-outline'}
+                    icon={icon}
                     title={`${prefix}Showing a saved copy, ${showDate(savedCopyAt)}`}
-                    detail={failure === 'offline' ? OFFLINE_WITH_DATA : failure && titleOf(failure, subject)}
+                    detail={failure === 'offline' ? OFFLINE_WITH_DATA : failureTitle(failure, subject)}
                 >
-                    {failure && <LabelButton kind="link" label="Retry" onPress={refresh} />}
+                    <LabelButton kind="link" label="Retry" onPress={refresh} />
                 </Notice>
             )}
             {isSample && !about && <Notice icon="flask-outline" title="Sample data" />}

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import LookupHero from '@/components/lookup/LookupHero';
-import type { LookupField } from '@/hooks/lookup/useTypedLookup';
+import LookupHero, { type LookupHeroProps } from '@/components/lookup/LookupHero';
 
-export default function VideoLinkHero(props: { field: LookupField; busy: boolean }): ReactNode {
+export default function VideoLinkHero(props: Pick<LookupHeroProps, 'typed' | 'children'>): ReactNode {
     return (
         <LookupHero
             label="Video link"

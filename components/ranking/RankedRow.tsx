@@ -9,18 +9,21 @@ import Typography from '@/components/ui/Typography';
 import { showDuration } from '@/lib/utils/figures';
 import type { RankedVideo, VideoListRow } from '@/lib/utils/rankedRows';
 
-interface RankedRowProps extends Pick<VideoListRow, 'video' | 'move' | 'note'> {
+interface RankedRowProps {
+    row: VideoListRow;
     testID: string;
-    onOpen: (video: RankedVideo) => void;
+    showsWholeTitle?: boolean;
+    onOpen: (videoId: string, row: RankedVideo) => void;
 }
 
-export default function RankedRow({ video, move, note, testID, onOpen }: RankedRowProps): ReactNode {
+export default function RankedRow({ row, testID, showsWholeTitle = false, onOpen }: RankedRowProps): ReactNode {
+    const { video, move, note } = row;
     const length = video.live ? 'Live' : video.durationSeconds ? showDuration(video.durationSeconds) : undefined;
     return (
         <Card
             testID={testID}
             accessibilityHint="Opens its tags"
-            onPress={() => onOpen(video)}
+            onPress={() => onOpen(video.videoId, video)}
             className="flex-row items-center gap-2 p-2"
         >
             <View className="min-w-8 items-center gap-0.5">
@@ -42,7 +45,7 @@ export default function RankedRow({ video, move, note, testID, onOpen }: RankedR
                 )}
             </Picture>
             <View className="flex-1">
-                <Typography variant="label" numberOfLines={2}>
+                <Typography variant="label" numberOfLines={showsWholeTitle ? undefined : 2}>
                     {video.title}
                 </Typography>
                 <Typography variant="caption" tone="muted" numberOfLines={1} className="text-left">

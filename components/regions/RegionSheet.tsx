@@ -1,13 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import InputBox from '@/components/form/InputBox';
-import { deferredGestures } from '@/components/ui/deferredGestures';
-import Dialog from '@/components/ui/Dialog';
+import { Sheet } from '@/components/ui/gestures';
 import Glyph from '@/components/ui/Glyph';
+import SheetOption from '@/components/ui/SheetOption';
 import Typography from '@/components/ui/Typography';
-import { DEFERRED_PART_FAILED } from '@/data/notices';
-import { useDeferred } from '@/hooks/ui/useDeferred';
 import { regionFlag, regionName } from '@/lib/utils/regions';
 import { regionRows, type RegionRow } from '@/lib/utils/regionSearch';
 
@@ -22,18 +19,7 @@ export interface RegionSheetProps {
 }
 
 export default function RegionSheet({ title, chosen, recent, except, onPick, onClose }: RegionSheetProps): ReactNode {
-    const { part, hasFailed } = useDeferred(deferredGestures);
     const [query, setQuery] = useState('');
-    if (hasFailed)
-        return (
-            <Dialog
-                title={DEFERRED_PART_FAILED.title}
-                paragraphs={[DEFERRED_PART_FAILED.advice]}
-                dismissLabel="Close"
-                onDismiss={onClose}
-            />
-        );
-    if (!part) return null;
     const rows = regionRows(query, recent, except);
 
     function pick(code: string | undefined): void {
@@ -44,22 +30,15 @@ export default function RegionSheet({ title, chosen, recent, except, onPick, onC
 
     const renderRow = ({ code, note }: RegionRow): ReactElement =>
         code ? (
-            <Pressable
-                role="button"
+            <SheetOption
                 aria-label={`${regionName(code)} ${code}`}
                 accessibilityState={{ selected: code === chosen }}
+                label={regionName(code)}
+                emblem={regionFlag(code)}
+                code={code}
+                isChosen={code === chosen}
                 onPress={() => pick(code)}
-                className={`min-h-12 flex-row items-center gap-3 rounded-xl px-3 active:opacity-60 ${code === chosen ? 'bg-card' : ''}`}
-            >
-                <Typography variant="title">{regionFlag(code)}</Typography>
-                <Typography variant="heading" className="flex-1">
-                    {regionName(code)}
-                </Typography>
-                {code === chosen && <Glyph name="checkmark-outline" tone="link" />}
-                <Typography variant="badge" tone="muted">
-                    {code}
-                </Typography>
-            </Pressable>
+            />
         ) : (
             <Typography variant="label" tone="muted" className="px-3 pb-1 pt-3">
                 {note}
@@ -77,5 +56,5 @@ export default function RegionSheet({ title, chosen, recent, except, onPick, onC
             leading={<Glyph name="search-outline" tone="muted" />}
         />
     );
-    return <part.Sheet title={title} header={search} rows={rows} renderRow={renderRow} onClose={onClose} />;
+    return <Sheet title={title} header={search} rows={rows} renderRow={renderRow} onClose={onClose} />;
 }

@@ -2,42 +2,75 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import RegionButton from '@/components/regions/RegionButton';
+import ChoicePicker from '@/components/ui/ChoicePicker';
 import GlyphButton from '@/components/ui/GlyphButton';
 import Hero from '@/components/ui/Hero';
 import Typography from '@/components/ui/Typography';
+import { CHARTED_CATEGORIES } from '@/data/categories';
 import { REGION_FALLBACK_NOTICE } from '@/data/notices';
-import type { Charts } from '@/hooks/trends/useCharts';
+import type { Trends } from '@/hooks/trends/useTrends';
 import { useToday } from '@/hooks/ui/useToday';
 import { showMoment } from '@/lib/utils/dates';
 
-interface TrendsHeroProps {
-    charts: Charts;
-    onRefresh: () => void;
-}
+const CATEGORIES = [
+    { value: undefined, label: 'Overall' },
+    ...CHARTED_CATEGORIES.map(({ id, name }) => ({ value: id, label: name })),
+];
 
-export default function TrendsHero({ charts, onRefresh }: TrendsHeroProps): ReactNode {
-    const { region, recent, isFallback, category, chart, chooseRegion } = charts;
+const LENGTHS = [
+    { value: 'all', label: 'Any length' },
+    { value: 'short', label: 'Up to 3 min' },
+    { value: 'long', label: 'Longer' },
+    { value: 'live', label: 'Live' },
+] as const;
+
+export default function TrendsHero({ trends }: { trends: Trends }): ReactNode {
+    const { region, recent, isFallback, category, view, length, shown, adjust } = trends;
     const today = useToday();
     const lines = [
         isFallback && REGION_FALLBACK_NOTICE,
-        chart.record ? `Trending as of ${showMoment(chart.record.fetchedAt, today)}` : 'Trending videos',
-        'Views are worldwide. Tag counts are this app’s own.',
-        !category && 'The overall chart draws on music, movies and gaming.',
+        `${shown.record ? `Trending as of ${showMoment(shown.record.fetchedAt, today)}` : 'Trending videos'}. Views are worldwide.`,
     ];
+    // The history is kept for whole charts only.
+    const hasLength = view !== 'rising';
     return (
-        <Hero>
+        <Hero isCompact>
             <View className="flex-row gap-2">
-                <RegionButton onHero title="Region" chosen={region} recent={recent} onPick={chooseRegion} />
+                <RegionButton
+                    onHero
+                    variant="title"
+                    title="Region"
+                    chosen={region}
+                    recent={recent}
+                    onPick={trends.chooseRegion}
+                />
                 <GlyphButton
                     label="Refresh"
                     icon="refresh-outline"
                     tone="on-hero"
-                    busy={chart.isFetching}
-                    onPress={onRefresh}
+                    busy={shown.isFetching}
+                    onPress={trends.refresh}
                     className="border border-on-hero/20 bg-on-hero/15"
                 />
             </View>
-            <Typography variant="caption" tone="on-hero" className="-my-1">
+            <View className="flex-row gap-2">
+                <ChoicePicker
+                    onHero
+                    label="Category"
+                    options={CATEGORIES}
+                    value={category}
+                    onChange={trends.chooseCategory}
+                />
+                <ChoicePicker
+                    onHero
+                    label="Length"
+                    options={LENGTHS}
+                    value={hasLength ? length : 'all'}
+                    disabled={!hasLength}
+                    onChange={(next) => adjust({ length: next })}
+                />
+            </View>
+            <Typography variant="caption" tone="on-hero" className="-my-0.5 px-1">
                 {lines.filter(Boolean).join('\n')}
             </Typography>
         </Hero>

@@ -1,23 +1,22 @@
 import type { ReactNode } from 'react';
 
 import ComparePanel from '@/components/trends/ComparePanel';
-import SharedTagsSummary from '@/components/trends/SharedTagsSummary';
-import VideosSummary from '@/components/trends/VideosSummary';
+import TopTagsBar from '@/components/trends/TopTagsBar';
 import StatusView from '@/components/ui/StatusView';
+import Typography from '@/components/ui/Typography';
 import type { Trends } from '@/hooks/trends/useTrends';
+import { risingCaption, sharedTagsCaption, videosCaption } from '@/lib/utils/trendCaptions';
 
-interface TrendsViewIntroProps {
-    trends: Trends;
-    onCopyTags: (tags: readonly string[]) => void;
-}
+/** What stands between the controls and the rows of the current view. */
+export default function TrendsViewIntro({ trends }: { trends: Trends }): ReactNode {
+    const { view, videoCount, movement, rising, topTags = [] } = trends;
+    if (view === 'rising')
+        return rising.record && <TopTagsBar caption={risingCaption(rising.record)} topTags={topTags} />;
 
-/** What stands between the filters and the rows of the current view. */
-export default function TrendsViewIntro({ trends, onCopyTags }: TrendsViewIntroProps): ReactNode {
-    const { view, videos, category, movement, topTags = [] } = trends;
     const total = trends.chart.record?.items.length;
     if (total === undefined) return null;
     if (view === 'compare') return <ComparePanel trends={trends} />;
-    if (!videos.length) {
+    if (!videoCount) {
         return (
             <StatusView
                 icon="funnel-outline"
@@ -26,6 +25,10 @@ export default function TrendsViewIntro({ trends, onCopyTags }: TrendsViewIntroP
             />
         );
     }
-    if (view === 'videos') return <VideosSummary shownCount={videos.length} total={total} movement={movement} />;
-    return <SharedTagsSummary videos={videos} isOverall={!category} topTags={topTags} onCopy={onCopyTags} />;
+    if (view === 'tags') return <TopTagsBar caption={sharedTagsCaption(topTags.length)} topTags={topTags} />;
+    return (
+        <Typography variant="badge" tone="muted" aria-live="polite">
+            {videosCaption(videoCount, total, movement)}
+        </Typography>
+    );
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
+
+import Tappable from '@/components/ui/Tappable';
 
 const CARD = 'rounded-2xl border border-line bg-card';
 
@@ -9,12 +11,5 @@ interface CardProps extends ViewProps {
 
 export default function Card({ className = 'gap-3 p-4', onPress, ...view }: CardProps): ReactNode {
     if (!onPress) return <View {...view} className={`${CARD} ${className}`} />;
-    return (
-        <Pressable
-            role="button"
-            {...view}
-            onPress={() => onPress()}
-            className={`${CARD} active:opacity-70 ${className}`}
-        />
-    );
+    return <Tappable {...view} onPress={onPress} className={`${CARD} active:opacity-70 ${className}`} />;
 }

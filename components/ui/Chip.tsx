@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
 
+import Tappable, { type TappableProps } from '@/components/ui/Tappable';
 import Typography, { type Tone } from '@/components/ui/Typography';
 
 const LOOKS = {
@@ -9,7 +9,7 @@ const LOOKS = {
     struck: { pill: 'border-dashed border-outline line-through', tone: 'muted' },
 } satisfies Record<string, { pill: string; tone: Tone }>;
 
-interface ChipProps extends Omit<PressableProps, 'children' | 'style'> {
+interface ChipProps extends Omit<TappableProps, 'children'> {
     label: string;
     look?: keyof typeof LOOKS;
 }
@@ -18,11 +18,7 @@ interface ChipProps extends Omit<PressableProps, 'children' | 'style'> {
 export default function Chip({ label, look = 'plain', ...pressable }: ChipProps): ReactNode {
     const { pill, tone } = LOOKS[look];
     return (
-        <Pressable
-            role="button"
-            {...pressable}
-            className="min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-60"
-        >
+        <Tappable {...pressable} className="min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-60">
             <Typography
                 variant="label"
                 tone={tone}
@@ -30,6 +26,6 @@ export default function Chip({ label, look = 'plain', ...pressable }: ChipProps)
             >
                 {label}
             </Typography>
-        </Pressable>
+        </Tappable>
     );
 }

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import Glyph from '@/components/ui/Glyph';
+import Tappable from '@/components/ui/Tappable';
 import Typography from '@/components/ui/Typography';
 
 /** Far more than two lines hold, so a long text is not laid out whole only to be clipped. */
@@ -16,15 +17,14 @@ export default function Expandable({ title, text }: ExpandableProps): ReactNode 
     const [isOpen, setIsOpen] = useState(false);
     return (
         <View>
-            <Pressable
-                role="button"
+            <Tappable
                 aria-expanded={isOpen}
                 onPress={() => setIsOpen(!isOpen)}
                 className="min-h-11 flex-row items-center justify-between active:opacity-60"
             >
                 <Typography variant="heading">{title}</Typography>
                 <Glyph name={isOpen ? 'chevron-up-outline' : 'chevron-down-outline'} tone="muted" />
-            </Pressable>
+            </Tappable>
             <Typography tone={isOpen ? 'ink' : 'muted'} selectable={isOpen} numberOfLines={isOpen ? undefined : 2}>
                 {isOpen ? text : text.slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ')}
             </Typography>

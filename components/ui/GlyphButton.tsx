@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import Glyph, { type GlyphName } from '@/components/ui/Glyph';
+import Tappable from '@/components/ui/Tappable';
 import type { ColourRole } from '@/config/palette';
 import { usePalette } from '@/context/look';
 
@@ -26,15 +27,14 @@ export default function GlyphButton({
 }: GlyphButtonProps): ReactNode {
     const palette = usePalette();
     return (
-        <Pressable
-            role="button"
+        <Tappable
             aria-label={label}
             aria-busy={busy}
             accessibilityHint={hint}
-            onPress={() => void onPress()}
+            onPress={onPress}
             className={`min-h-11 w-11 items-center justify-center rounded-xl active:opacity-60 ${className}`}
         >
             {busy ? <ActivityIndicator aria-hidden color={palette[tone]} /> : <Glyph name={icon} tone={tone} />}
-        </Pressable>
+        </Tappable>
     );
 }

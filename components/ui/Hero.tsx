@@ -7,13 +7,14 @@ import { usePalette } from '@/context/look';
 interface HeroProps {
     /** Runs to orange in the top right corner, which must then hold no text. */
     gradient?: boolean;
+    isCompact?: boolean;
     children: ReactNode;
 }
 
-export default function Hero({ gradient = false, children }: HeroProps): ReactNode {
+export default function Hero({ gradient = false, isCompact = false, children }: HeroProps): ReactNode {
     const { maroon, brick, orange } = usePalette();
     return (
-        <View className="gap-3 overflow-hidden rounded-3xl bg-maroon p-4">
+        <View className={`overflow-hidden rounded-3xl bg-maroon ${isCompact ? 'gap-2 p-3' : 'gap-3 p-4'}`}>
             {gradient && (
                 <LinearGradient
                     colors={[maroon, brick, orange]}

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import Glyph, { type GlyphName } from '@/components/ui/Glyph';
+import Tappable from '@/components/ui/Tappable';
 import Typography, { type Tone } from '@/components/ui/Typography';
 import { usePalette } from '@/context/look';
 
 const KINDS = {
-    main: { box: 'border-orange bg-orange px-4', tone: 'on-orange' },
+    main: { box: 'border-orange bg-orange px-3', tone: 'on-orange' },
     plain: { box: 'border-line bg-page px-3', tone: 'ink' },
-    hero: { box: 'border-on-hero/30 bg-on-hero/15 px-4', tone: 'on-hero' },
+    hero: { box: 'border-on-hero/30 bg-on-hero/15 px-3', tone: 'on-hero' },
     danger: { box: 'border-danger px-4', tone: 'danger' },
+    quiet: { box: 'border-transparent px-2', tone: 'muted' },
     link: { box: 'border-transparent px-2', tone: 'link' },
 } satisfies Record<string, { box: string; tone: Tone }>;
 
@@ -30,13 +32,12 @@ export default function LabelButton(props: LabelButtonProps): ReactNode {
     const { box, tone } = KINDS[kind];
     const palette = usePalette();
     return (
-        <Pressable
-            role="button"
+        <Tappable
             aria-label={label}
             aria-busy={busy}
             accessibilityHint={hint}
             disabled={disabled}
-            onPress={() => void onPress()}
+            onPress={onPress}
             className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-xl border py-1.5 active:opacity-70 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
         >
             {busy ? (
@@ -47,6 +48,6 @@ export default function LabelButton(props: LabelButtonProps): ReactNode {
             <Typography variant="label" tone={tone} className="shrink text-center">
                 {label}
             </Typography>
-        </Pressable>
+        </Tappable>
     );
 }

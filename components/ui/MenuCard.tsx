@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import Card from '@/components/ui/Card';
 import Glyph, { type GlyphName } from '@/components/ui/Glyph';
+import Tappable from '@/components/ui/Tappable';
 import Typography from '@/components/ui/Typography';
 
 interface MenuCardProps {
@@ -26,9 +27,9 @@ export default function MenuCard({ title, detail, icon, onPress }: MenuCardProps
             </View>
             <View className="flex-1">
                 {/* The whole card takes a tap, but only the title is the button, so that its name is what it shows. */}
-                <Pressable role="button" onPress={() => onPress()} className="-my-2.5 py-2.5 active:opacity-70">
+                <Tappable onPress={onPress} className="-my-2.5 py-2.5 active:opacity-70">
                     <Typography variant="heading">{title}</Typography>
-                </Pressable>
+                </Tappable>
                 <Typography tone="muted">{detail}</Typography>
             </View>
             <Glyph name="chevron-forward-outline" tone="muted" size={18} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 
 import ColourScope from '@/components/ui/ColourScope';
+import TapShield from '@/components/ui/TapShield';
 
 interface OverlayProps {
     label: string;
@@ -20,7 +21,10 @@ export default function Overlay({ label, onDismiss, children }: OverlayProps): R
             aria-label={label}
             onRequestClose={() => onDismiss()}
         >
-            <ColourScope>{children}</ColourScope>
+            <ColourScope>
+                {children}
+                <TapShield />
+            </ColourScope>
         </Modal>
     );
 }

@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import Glyph from '@/components/ui/Glyph';
+import MissingPicture from '@/components/ui/MissingPicture';
+import RemoteImage from '@/components/ui/RemoteImage';
 import { imageAddress } from '@/lib/services/backend/backendAddress';
 
 interface PictureProps {
@@ -19,18 +19,9 @@ export default function Picture({ url, className, fit = 'cover', children }: Pic
     return (
         <View className={`items-center justify-center overflow-hidden bg-outline/20 ${className}`}>
             {url && url !== failedUrl ? (
-                <Image
-                    source={imageAddress(url)}
-                    recyclingKey={url}
-                    accessibilityLabel=""
-                    contentFit={fit}
-                    // A disk cache would outlive the 30 days, and creators swap thumbnails at the same address.
-                    cachePolicy="memory"
-                    onError={() => setFailedUrl(url)}
-                    style={StyleSheet.absoluteFill}
-                />
+                <RemoteImage url={imageAddress(url)} fit={fit} onError={() => setFailedUrl(url)} />
             ) : (
-                <Glyph name="image-outline" tone="muted" />
+                <MissingPicture onRetry={() => setFailedUrl(undefined)} />
             )}
             {children}
         </View>

@@ -1,48 +1,41 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import Tappable from '@/components/ui/Tappable';
 import Typography from '@/components/ui/Typography';
 
 export interface ChoiceProps<Value> {
     label: string;
-    options: readonly { value: Value; label: string; figure?: number }[];
+    options: readonly { value: Value; label: string }[];
     value: Value;
     onChange: (value: Value) => void;
 }
 
-export default function Segments<Value extends string>({
-    label,
-    options,
-    value,
-    onChange,
-}: ChoiceProps<Value>): ReactNode {
+/** Each segment is as wide as its label needs, and with large text they take a second line. */
+export default function Segments<Value extends string>(props: ChoiceProps<Value> & { className?: string }): ReactNode {
+    const { label, options, value, onChange, className = '' } = props;
     return (
-        <View role="tablist" aria-label={label} className="flex-row rounded-xl border border-line bg-card">
+        <View
+            role="tablist"
+            aria-label={label}
+            className={`flex-row flex-wrap rounded-xl border border-line bg-card ${className}`}
+        >
             {options.map((option) => {
                 const isChosen = option.value === value;
-                const tone = isChosen ? 'link' : 'muted';
                 return (
-                    <Pressable
-                        key={option.label}
+                    <Tappable
+                        key={option.value}
                         role="tab"
                         aria-selected={isChosen}
-                        aria-label={option.figure === undefined ? option.label : `${option.label}: ${option.figure}`}
                         onPress={() => onChange(option.value)}
-                        className="min-h-11 flex-1 p-1 active:opacity-60"
+                        className="min-h-11 min-w-11 max-w-full grow p-0.5 active:opacity-60"
                     >
-                        <View
-                            className={`grow flex-col-reverse items-center justify-center rounded-lg p-1 ${isChosen ? 'bg-page' : ''}`}
-                        >
-                            <Typography variant="label" tone={tone} className="max-w-full text-center">
+                        <View className={`grow justify-center rounded-[10px] px-1 ${isChosen ? 'bg-page' : ''}`}>
+                            <Typography variant="label" tone={isChosen ? 'link' : 'muted'} className="text-center">
                                 {option.label}
                             </Typography>
-                            {option.figure !== undefined && (
-                                <Typography variant="title" tone={tone}>
-                                    {option.figure}
-                                </Typography>
-                            )}
                         </View>
-                    </Pressable>
+                    </Tappable>
                 );
             })}
         </View>

@@ -4,16 +4,18 @@ import BottomSheet, {
     type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import GlyphButton from '@/components/ui/GlyphButton';
 import Overlay from '@/components/ui/Overlay';
-import { KEYBOARD_BEHAVIOUR } from '@/components/ui/keyboardBehaviour';
+import { KEYBOARD_BEHAVIOUR } from '@/components/ui/scrolling';
 import Typography from '@/components/ui/Typography';
 
-const SNAP_POINTS = ['92%'];
+const TALLEST_SHARE = 0.92;
+const ROW_HEIGHT = 48;
+const TITLE_AND_MARGINS = 100;
 const ANIMATION = { duration: 240 };
 
 const renderBackdrop = (backdrop: BottomSheetBackdropProps): ReactElement => (
@@ -30,12 +32,12 @@ export interface SheetProps<Row extends { key: string }> {
     title: string;
     onClose: () => void;
     /** Stays above the rows as they scroll. */
-    header: ReactNode;
+    header?: ReactNode;
     rows: Row[];
     renderRow: (row: Row) => ReactElement;
 }
 
-/** A bottom sheet with a list, open while it is mounted. It is tall so that the keyboard never covers its header. */
+/** A bottom sheet with a list, open while it is mounted. With a header it is tall, to stay clear of the keyboard. */
 export default function Sheet<Row extends { key: string }>({
     title,
     onClose,
@@ -44,11 +46,18 @@ export default function Sheet<Row extends { key: string }>({
     renderRow,
 }: SheetProps<Row>): ReactNode {
     const insets = useSafeAreaInsets();
+    const { height, fontScale } = useWindowDimensions();
+    const needed = header
+        ? Infinity
+        : (rows.length * ROW_HEIGHT + TITLE_AND_MARGINS) * Math.max(1, fontScale) + insets.bottom;
+    const snapPoints = [Math.min(needed, (height - insets.top) * TALLEST_SHARE)];
+
     return (
         <Overlay label={title} onDismiss={onClose}>
+            {/* A modal is a window of its own on Android, which the app's gesture root does not reach. */}
             <GestureHandlerRootView style={{ flex: 1 }}>
                 <BottomSheet
-                    snapPoints={SNAP_POINTS}
+                    snapPoints={snapPoints}
                     animationConfigs={ANIMATION}
                     topInset={insets.top}
                     enableDynamicSizing={false}

@@ -1,6 +1,5 @@
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import Glyph from '@/components/ui/Glyph';
@@ -13,7 +12,7 @@ const renderUnderside = (): ReactNode => (
     </View>
 );
 
-interface SwipeAwayProps {
+export interface SwipeAwayProps {
     /** Resolves once the row has gone, or has turned out to stay. */
     onSwiped: () => Promise<void>;
     children: ReactNode;
@@ -29,18 +28,14 @@ export default function SwipeAway({ onSwiped, children }: SwipeAwayProps): React
     }
 
     return (
-        <GestureHandlerRootView style={{ flexGrow: 1 }}>
-            <View className="web:[&_*]:![touch-action:pan-y]">
-                <Swipeable
-                    ref={row}
-                    rightThreshold={THRESHOLD}
-                    overshootRight={false}
-                    renderRightActions={renderUnderside}
-                    onSwipeableWillOpen={() => void swipe()}
-                >
-                    {children}
-                </Swipeable>
-            </View>
-        </GestureHandlerRootView>
+        <Swipeable
+            ref={row}
+            rightThreshold={THRESHOLD}
+            overshootRight={false}
+            renderRightActions={renderUnderside}
+            onSwipeableWillOpen={() => void swipe()}
+        >
+            {children}
+        </Swipeable>
     );
 }

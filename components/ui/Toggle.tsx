@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import Tappable from '@/components/ui/Tappable';
 import Typography from '@/components/ui/Typography';
 
 interface ToggleProps {
@@ -13,7 +14,7 @@ interface ToggleProps {
 /** A whole row that acts as a switch, since the stock switch is too small a target. */
 export default function Toggle({ label, detail, value, onChange }: ToggleProps): ReactNode {
     return (
-        <Pressable
+        <Tappable
             role="switch"
             aria-label={label}
             aria-checked={value}
@@ -30,6 +31,6 @@ export default function Toggle({ label, detail, value, onChange }: ToggleProps):
             >
                 <View className="h-6 w-6 rounded-full bg-on-hero" />
             </View>
-        </Pressable>
+        </Tappable>
     );
 }

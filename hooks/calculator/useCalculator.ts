@@ -1,87 +1,96 @@
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
-import { MAX_LABEL_LENGTH } from '@/config/limits';
 import { useSetting, useToolkit } from '@/context/toolkit';
-import { TERM_PROBLEMS } from '@/data/inputMessages';
-import { useFieldError } from '@/hooks/form/useFieldError';
+import { useCalculatorFields, type CalculatorFields } from '@/hooks/calculator/useCalculatorFields';
+import { useChangeSettings } from '@/hooks/settings/useChangeSettings';
+import { useOneAtATime } from '@/hooks/ui/useOneAtATime';
 import { feedback } from '@/lib/services/device/feedback';
-import { isSavable } from '@/lib/stores/calculatorDraft';
-import { estimateRevenue } from '@/lib/utils/revenue';
-import { countCharacters } from '@/lib/utils/text';
-import { parseRpm } from '@/lib/utils/typedDollars';
-import { parseViews } from '@/lib/utils/typedViews';
-import type { Calculation, EstimateValues } from '@/types/calculation.types';
+import { handOver } from '@/lib/services/device/handOver';
+import { newId } from '@/lib/services/device/newId';
+import { showDollars } from '@/lib/utils/figures';
+import { isSameEstimate, quoteMessage } from '@/lib/utils/quotes';
+import type { Calculation } from '@/types/calculation.types';
 
-export interface LiveField {
-    value: string;
-    error?: string;
-    onChangeText: (text: string) => void;
-    onBlur?: () => void;
-}
-
-export interface Calculator {
-    views: LiveField;
-    rpm: LiveField;
-    label: LiveField;
-    /** Undefined until both numbers are valid. */
-    estimate?: EstimateValues;
+export interface Calculator extends CalculatorFields {
     editing?: Calculation;
+    hasSetAside: boolean;
+    arrivalCount: number;
+    /** The numbers and the label are valid. */
+    isComplete: boolean;
     canSave: boolean;
+    isDefaultRpm: boolean;
     save: () => void;
-    stopEditing: () => void;
+    saveAsNew: () => void;
+    share: () => void;
+    makeDefaultRpm: () => void;
+    cancelEdit: () => void;
+    restoreSetAside: () => void;
 }
+
+const NOT_SAVED = 'Could not save: the storage is full or unavailable. Your values are still here.';
 
 export function useCalculator(): Calculator {
     const { draft, estimates, analytics } = useToolkit();
-    const typed = useStore(draft.state);
-    const { fresh, edit } = typed;
+    const { edit, saved, setAside, arrivalCount, isSaving } = useStore(draft.state);
+    const fields = useCalculatorFields();
     const defaultRpm = useSetting('defaultRpm');
-    const fields = edit?.fields ?? fresh;
-    const rpmText = fields.rpm ?? defaultRpm;
+    const changeSettings = useChangeSettings();
+    const estimate = fields.label.error ? undefined : fields.estimate;
+    const editing = edit?.original;
+    // Retyping the numbers empties the label, and must not make the same estimate look new.
+    const isStored = saved && estimate && isSameEstimate(saved, { ...estimate, label: estimate.label ?? saved.label });
 
-    const views = parseViews(fields.views);
-    const rpm = parseRpm(rpmText);
-    const label = fields.label.trim();
-    const labelError = countCharacters(label) > MAX_LABEL_LENGTH ? TERM_PROBLEMS.tooLong(MAX_LABEL_LENGTH) : undefined;
-    const estimate =
-        views.ok && rpm.ok
-            ? {
-                  label: label || undefined,
-                  views: views.value,
-                  rpm: rpm.value,
-                  revenue: estimateRevenue(views.value, rpm.value),
-              }
-            : undefined;
-
-    function save(): void {
-        if (!estimate || labelError) return;
+    function store(original: Calculation | undefined): void {
+        if (!estimate) return;
         Keyboard.dismiss();
         draft
-            .submit((original) => estimates.save(estimate, original))
+            .submit(async () =>
+                // Saving an edit that changed nothing must not mark the row as edited.
+                original && isSameEstimate(original, estimate)
+                    ? original
+                    : estimates.save(estimate, original ?? { id: newId() }),
+            )
             .then(
-                (stored) => {
-                    if (!stored) return;
-                    feedback.done(edit ? 'Saved your changes' : 'Saved to History');
+                (hasRun) => {
+                    if (!hasRun) return;
+                    feedback.done(original ? 'Saved your changes' : 'Saved to History');
                     analytics.track({ name: 'estimate_saved' });
                 },
-                () =>
-                    feedback.failed('Could not save: the storage is full or unavailable. Your values are still here.'),
+                () => feedback.failed(NOT_SAVED),
             );
     }
 
+    const share = useOneAtATime(async () => {
+        if (!estimate) return;
+        await handOver.text(quoteMessage(estimate)).then(
+            (message) => {
+                if (message) feedback.done(message);
+                analytics.track({ name: 'estimate_shared' });
+            },
+            () => feedback.failed('Could not share the estimate. Try again.'),
+        );
+    });
+
+    async function makeDefaultRpm(): Promise<void> {
+        const rpm = fields.estimate?.rpm;
+        if (rpm && (await changeSettings({ defaultRpm: rpm })))
+            feedback.done(`Your default RPM is now ${showDollars(rpm)}`);
+    }
+
     return {
-        views: {
-            value: fields.views,
-            onChangeText: (text) => draft.type({ views: text }),
-            ...useFieldError(fields.views, views),
-        },
-        rpm: { value: rpmText, onChangeText: (text) => draft.type({ rpm: text }), ...useFieldError(rpmText, rpm) },
-        label: { value: fields.label, onChangeText: (text) => draft.type({ label: text }), error: labelError },
-        estimate,
-        editing: edit?.original,
-        canSave: estimate !== undefined && !labelError && isSavable(typed),
-        save,
-        stopEditing: () => draft.endEdit(),
+        ...fields,
+        editing,
+        hasSetAside: setAside !== undefined && !edit,
+        arrivalCount,
+        isComplete: estimate !== undefined,
+        canSave: !!estimate && !isSaving && (!!edit || !isStored),
+        isDefaultRpm: fields.estimate?.rpm === defaultRpm,
+        save: () => store(editing),
+        saveAsNew: () => store(undefined),
+        share,
+        makeDefaultRpm: () => void makeDefaultRpm(),
+        cancelEdit: draft.cancelEdit,
+        restoreSetAside: draft.restoreSetAside,
     };
 }

@@ -1,80 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
 import { onlineManager, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useRef, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
 
 import { useToolkit } from '@/context/toolkit';
-import { afterPaint } from '@/lib/services/device/afterPaint';
+import { useComeback } from '@/hooks/lookup/useComeback';
 import { failureKind } from '@/lib/services/backend/lookupFailure';
-import { lookupQuery, type Found } from '@/lib/services/lookups/lookupQuery';
+import { lookupQuery } from '@/lib/services/lookups/lookupQuery';
 import type { LookupSource } from '@/lib/services/lookups/lookupSources';
 import type { LookupStatus } from '@/types/lookup.types';
 import type { FetchedRecord } from '@/types/record.types';
 
 export interface Lookup<T> extends LookupStatus {
     record?: T;
-    /** Call this as the user asks for a key, the current one included. It resolves with what was found. */
-    start: (key: string) => Promise<T | undefined>;
-    /** Refreshes a stale copy without counting as the user's lookup. */
-    recheck: () => void;
+    /** Looks the same key up again, which reaches the backend only if the copy is stale. */
+    repeat: () => void;
 }
 
 const subscribeOnline = (onChange: () => void): (() => void) => onlineManager.subscribe(onChange);
 const readOnline = (): boolean => onlineManager.isOnline();
 
-/** The one way to look something up. Only the current key can fill the screen, however late other replies come. */
-export function useLookup<T extends FetchedRecord>(source: LookupSource<T>, key: string | undefined): Lookup<T> {
-    const { analytics, settings } = useToolkit();
+/**
+ * The one way to look something up: give it a key. Only the current key can fill the screen, however late other
+ * replies come. A lookup that the user did not ask for is neither reported nor counted toward an ad.
+ */
+export function useLookup<T extends FetchedRecord>(
+    source: LookupSource<T>,
+    key: string | undefined,
+    isAskedFor: boolean,
+): Lookup<T> {
+    const { analytics, adPacing } = useToolkit();
+    const navigation = useNavigation();
     const queries = useQueryClient();
     const isOnline = useSyncExternalStore(subscribeOnline, readOnline);
-    const revalidates = source.isScarce ? false : 'always';
+    const query = lookupQuery(source, key ?? '');
+    // A screen that is out of view fetches and stores nothing. It catches up when it comes back.
     const { data, error, isFetching, refetch } = useQuery({
-        ...lookupQuery(source, key ?? ''),
-        enabled: key !== undefined,
-        refetchOnReconnect: revalidates,
-        refetchOnWindowFocus: revalidates,
+        ...query,
+        enabled: () => key !== undefined && navigation.isFocused(),
     });
 
-    // A double tap joins the run in flight, and counts once.
-    const runs = useRef(new Map<string, Promise<T | undefined>>());
+    const { subject } = source;
+    const record = data?.record;
+    const refusal = error ? failureKind(error) : undefined;
+    const outcome = isFetching ? undefined : (refusal ?? (record && 'success'));
+    const reported = useRef('');
+    useEffect(() => {
+        // Checking the same key again on a return to the screen is not another lookup.
+        if (!isAskedFor || !outcome || reported.current === `${key} ${outcome}`) return;
+        reported.current = `${key} ${outcome}`;
+        analytics.track({ name: 'lookup_finished', subject, outcome });
+        if (outcome === 'success') adPacing.noteLookup(`${subject} ${key}`);
+    }, [isAskedFor, outcome, subject, key, analytics, adPacing]);
 
-    function run(wanted: string, forced: boolean): Promise<T | undefined> {
-        const { subject } = source;
-        const succeed = ({ record }: Found<T>): T | undefined => {
-            analytics.track({ name: 'lookup_finished', subject, outcome: 'success' });
-            // The count only paces ads, so a full disk is no reason to trouble the user.
-            afterPaint(
-                () =>
-                    void settings
-                        .update(({ lookupCount }) => ({ lookupCount: lookupCount + 1 }))
-                        .catch(() => undefined),
-            );
-            return record;
-        };
-        const fail = (reason: unknown): undefined => {
-            analytics.track({ name: 'lookup_finished', subject, outcome: failureKind(reason) });
-        };
-        const running =
-            runs.current.get(wanted) ??
-            queries
-                .fetchQuery({ ...lookupQuery(source, wanted, forced), staleTime: 0 })
-                .then(succeed, fail)
-                .finally(() => runs.current.delete(wanted));
-        runs.current.set(wanted, running);
-        return running;
+    // A double tap joins the run in flight.
+    const repeat = (): void => void (key !== undefined && refetch({ cancelRefetch: false }));
+    useComeback(() => {
+        const neverArrived = refusal === 'offline' || refusal === 'unreachable';
+        if (source.isScarce ? neverArrived : refusal !== 'notFound') repeat();
+    });
+
+    async function refresh(): Promise<T | undefined> {
+        if (key === undefined) return undefined;
+        await queries.invalidateQueries({ queryKey: query.queryKey, refetchType: 'none' });
+        const result = await refetch({ cancelRefetch: false });
+        return result.error || result.data?.heldBack ? undefined : result.data?.record;
     }
 
-    const record = data?.record;
-    const failure = error && !isFetching ? failureKind(error) : undefined;
+    const failure =
+        (isFetching ? undefined : (refusal ?? data?.heldBack)) ?? (record && !isOnline ? 'offline' : undefined);
     return {
-        subject: source.subject,
+        subject,
         record,
         // Data is undefined for the instant that reading the device takes, which is too short for a skeleton.
         isLoading: isFetching && data !== undefined && !record,
         isFetching,
-        failure: failure ?? (record && !isOnline ? 'offline' : undefined),
-        savedCopyAt: data?.isOutdated || failure || !isOnline ? record?.fetchedAt : undefined,
+        failure,
+        savedCopyAt: failure && record?.fetchedAt,
         isSample: record?.sample === true,
-        start: (wanted) => run(wanted, false),
-        refresh: async () => (key === undefined ? undefined : run(key, true)),
-        recheck: () => void (key !== undefined && refetch({ cancelRefetch: false })),
+        refresh,
+        repeat,
     };
 }

@@ -11,9 +11,10 @@ export function useManualRefresh(...lookups: LookupStatus[]): { isRefreshing: bo
 
     async function refresh(): Promise<void> {
         setIsRefreshing(true);
-        const [record] = await Promise.all(lookups.map((lookup) => lookup.refresh()));
+        const [record, ...others] = await Promise.all(lookups.map((lookup) => lookup.refresh()));
         setIsRefreshing(false);
-        if (record) feedback.note(`The latest data is from ${showMoment(record.fetchedAt, Date.now())}`);
+        if (record && others.every(Boolean))
+            feedback.note(`The latest data is from ${showMoment(record.fetchedAt, Date.now())}`);
     }
 
     return { isRefreshing, refresh: useLatestCallback(() => void refresh()) };

@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { MINUTE_MS } from '@/config/limits';
-import { useToolkit } from '@/context/toolkit';
-import { useAfterPaint } from '@/hooks/ui/useAfterPaint';
+import { useSetting, useToolkit } from '@/context/toolkit';
 import type { Health } from '@/types/api.types';
 
 /** What a backend without a key can look up. Once it has a key, the samples saved on the device go. */
@@ -15,7 +14,8 @@ export function useSamples(): Health['samples'] {
             if (!health.samples) await cache.dropSamples();
             return health;
         },
-        enabled: useAfterPaint(true, false),
+        // Loading the settings is the app's first work after its first frame.
+        enabled: useSetting('loaded'),
         staleTime: 10 * MINUTE_MS,
         refetchOnReconnect: true,
     });

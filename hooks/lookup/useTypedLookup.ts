@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import { useToolkit } from '@/context/toolkit';
 import { useLookup, type Lookup } from '@/hooks/lookup/useLookup';
 import { clipboard } from '@/lib/services/device/clipboard';
 import { feedback } from '@/lib/services/device/feedback';
@@ -33,14 +34,19 @@ export function useTypedLookup<T extends FetchedRecord>(
     parse: (text: string) => Parsed<string>,
 ): TypedLookup<T> {
     const [form, setForm] = useState<{ text: string; error?: string; key?: string }>({ text: '' });
-    const lookup = useLookup(source, form.key);
+    const { session } = useToolkit().cache;
+    useEffect(
+        () => session.subscribe((now, before) => now.clearCount !== before.clearCount && setForm({ text: '' })),
+        [session],
+    );
+    const lookup = useLookup(source, form.key, true);
 
     function enter(text: string): void {
         const parsed = parse(text);
         if (!parsed.ok) return setForm({ text, error: parsed.message });
         Keyboard.dismiss();
         setForm({ text, key: parsed.value });
-        void lookup.start(parsed.value);
+        if (parsed.value === form.key) lookup.repeat();
     }
 
     async function paste(): Promise<void> {

@@ -12,8 +12,9 @@ export interface RegionChoice {
     isFallback: boolean;
     recent: string[];
     choose: (code: string) => Promise<boolean>;
-    /** Lists a region among the recent ones without making it the current one. */
-    remember: (code: string) => void;
+    /** The second region in Compare. */
+    otherRegion?: string;
+    chooseOther: (code: string) => Promise<boolean>;
 }
 
 const withRecent = (codes: string[]): string[] => [...new Set(codes)].slice(0, RECENT_REGION_COUNT);
@@ -25,11 +26,13 @@ export function useRegion(): RegionChoice {
     const region = hasChart(wanted) ? wanted : FALLBACK_REGION;
     const recent = useSetting('recentRegions').filter(hasChart);
 
+    const other = useSetting('otherRegion');
     return {
         region,
         isFallback: region !== wanted,
         recent,
         choose: (code) => change({ region: code, recentRegions: withRecent([code, region, ...recent]) }),
-        remember: (code) => void change({ recentRegions: withRecent([code, ...recent]) }),
+        otherRegion: other && other !== region && hasChart(other) ? other : undefined,
+        chooseOther: (code) => change({ otherRegion: code, recentRegions: withRecent([code, ...recent]) }),
     };
 }

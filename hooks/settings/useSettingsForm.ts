@@ -1,11 +1,13 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useSetting, useToolkit } from '@/context/toolkit';
-import type { LiveField } from '@/hooks/calculator/useCalculator';
 import { useChangeSettings } from '@/hooks/settings/useChangeSettings';
 import { useFieldError } from '@/hooks/form/useFieldError';
 import { feedback } from '@/lib/services/device/feedback';
+import { discardScratchFiles } from '@/lib/services/device/scratchFiles';
 import { parseRpm } from '@/lib/utils/typedDollars';
+import type { LiveField } from '@/types/field.types';
 import type { Settings } from '@/types/settings.types';
 
 export interface SettingsForm {
@@ -18,10 +20,13 @@ export interface SettingsForm {
 }
 
 export function useSettingsForm(): SettingsForm {
-    const { cache, draft } = useToolkit();
+    const { cache } = useToolkit();
+    const queries = useQueryClient();
     const change = useChangeSettings();
     const storedRpm = useSetting('defaultRpm');
-    const [typing, setTyping] = useState<{ text: string; rpmBefore: string }>();
+    const [typed, setTyping] = useState<{ text: string; rpmBefore: string; storedAs?: string }>();
+    // What another window stores afterwards replaces the typing.
+    const typing = typed?.storedAs === undefined || typed.storedAs === storedRpm ? typed : undefined;
     const text = typing?.text ?? storedRpm;
     const { error, onBlur } = useFieldError(text, parseRpm(text));
 
@@ -31,13 +36,15 @@ export function useSettingsForm(): SettingsForm {
         const rpmBefore = typing?.rpmBefore ?? storedRpm;
         setTyping({ text: next, rpmBefore });
         const parsed = parseRpm(next);
-        if (await change({ defaultRpm: parsed.ok ? parsed.value : rpmBefore })) draft.followDefaultRpm();
+        const storedAs = parsed.ok ? parsed.value : rpmBefore;
+        if (await change({ defaultRpm: storedAs }))
+            setTyping((now) => (now?.text === next ? { ...now, storedAs } : now));
     }
 
     function finishRpm(): void {
         onBlur();
         const parsed = parseRpm(text);
-        if (parsed.ok) setTyping({ text, rpmBefore: parsed.value });
+        if (parsed.ok) setTyping({ ...typing, text, rpmBefore: parsed.value });
         else if (!text.trim()) setTyping(undefined);
     }
 
@@ -48,7 +55,11 @@ export function useSettingsForm(): SettingsForm {
         analyticsEnabled: useSetting('analyticsEnabled'),
         setAnalyticsEnabled: (analyticsEnabled) => void change({ analyticsEnabled }),
         clearCache: () =>
-            void cache.clear().then(
+            void Promise.all([
+                cache.clear(),
+                queries.resetQueries({ queryKey: ['lookup'] }),
+                discardScratchFiles(),
+            ]).then(
                 () => feedback.done('Lookup cache cleared'),
                 () => feedback.failed('Could not clear the cache. Try again.'),
             ),

@@ -3,53 +3,49 @@ import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 
 import { useToolkit } from '@/context/toolkit';
-import { useAfterPaint } from '@/hooks/ui/useAfterPaint';
 import type { Lookup } from '@/hooks/lookup/useLookup';
 import { useTypedLookup, type LookupField } from '@/hooks/lookup/useTypedLookup';
+import { useArrival } from '@/hooks/navigation/useArrival';
+import { isNewer } from '@/lib/utils/dates';
 import { cardThumbnailUrl } from '@/lib/utils/thumbnails';
 import { parseVideoLink, shortUrl } from '@/lib/utils/videoLinks';
+import type { HomeRoutes } from '@/types/navigation.types';
 import type { ShelfEntry } from '@/types/shelf.types';
 import type { VideoLookup, VideoPreview } from '@/types/video.types';
 
 export interface Tags {
     field: LookupField;
     lookup: Lookup<VideoLookup>;
-    /** The full record, or the row that led here while the full record is missing. */
+    /** The full record, or the row that led here while that is the newer of the two. */
     video?: VideoPreview & { description?: string };
     lookupKey?: string;
     recent?: ShelfEntry[];
     open: (videoId: string) => void;
-    /** Goes up each time that a video is opened from a list, which may be scrolled far from the card. */
+    /** Goes up each time that a video is opened from elsewhere, when the screen may be scrolled far from the card. */
     openCount: number;
 }
 
-export function useTags(preview: VideoPreview | undefined): Tags {
+export function useTags(params: HomeRoutes['Tags']): Tags {
     const { sources, cache } = useToolkit();
     const { field, lookup, lookupKey } = useTypedLookup(sources.video, parseVideoLink);
-    // Opening a video reorders this list, which the card should not wait for.
-    const recent = useAfterPaint(useStore(cache.videos.index));
+    const recent = useStore(cache.videos.index);
+    const row = useStore(cache.session, ({ openedRow }) => (openedRow?.videoId === lookupKey ? openedRow : undefined));
     const [openCount, setOpenCount] = useState(0);
-    const open = useLatestCallback((videoId: string) => {
-        field.enter(shortUrl(videoId));
+
+    const show = useLatestCallback((text: string) => {
+        field.enter(text);
         setOpenCount(openCount + 1);
     });
-    const { record, failure } = lookup;
-    const partial = !record && preview?.videoId === lookupKey && failure !== 'notFound' ? preview : undefined;
+    const open = (videoId: string): void => show(shortUrl(videoId));
+    useArrival(params, (sent) => ('videoId' in sent ? open(sent.videoId) : show(sent.refusedText)));
 
+    const { record, failure } = lookup;
+    const saved = record && { ...record, thumbUrl: cardThumbnailUrl(record.thumbnails) };
+    const parts = { field, lookupKey, recent, open, openCount };
+    if (!row || (record && !isNewer(row, record))) return { ...parts, lookup, video: saved };
     return {
-        field,
-        lookup: partial
-            ? {
-                  ...lookup,
-                  isLoading: false,
-                  isSample: partial.sample === true,
-                  savedCopyAt: failure && partial.fetchedAt,
-              }
-            : lookup,
-        video: record ? { ...record, thumbUrl: cardThumbnailUrl(record.thumbnails) } : partial,
-        lookupKey,
-        recent,
-        open,
-        openCount,
+        ...parts,
+        lookup: { ...lookup, isLoading: false, isSample: row.sample === true, savedCopyAt: failure && row.fetchedAt },
+        video: { description: record?.description, ...row },
     };
 }

@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useToolkit } from '@/context/toolkit';
+import { useComeback } from '@/hooks/lookup/useComeback';
 import { useTypedLookup, type LookupField } from '@/hooks/lookup/useTypedLookup';
 import { failureKind } from '@/lib/services/backend/lookupFailure';
-import { probeThumbnails } from '@/lib/services/pictures/thumbnailProbe';
+import { probeThumbnails, type ProbedSizes } from '@/lib/services/pictures/thumbnailProbe';
 import { parseVideoLink } from '@/lib/utils/videoLinks';
 import type { LookupStatus } from '@/types/lookup.types';
-import type { LoadedThumbnail, VideoLookup } from '@/types/video.types';
+import type { VideoLookup } from '@/types/video.types';
 
 export interface Thumbnails {
     field: LookupField;
@@ -14,7 +15,9 @@ export interface Thumbnails {
     /** The video's lookup and the loading of its pictures, as one. */
     lookup: LookupStatus;
     video?: VideoLookup;
-    sizes?: LoadedThumbnail[];
+    sizes?: ProbedSizes;
+    isProbing: boolean;
+    probeAgain: () => void;
 }
 
 export function useThumbnails(): Thumbnails {
@@ -25,15 +28,18 @@ export function useThumbnails(): Thumbnails {
         queryKey: ['thumbnails', listed],
         queryFn: () => probeThumbnails(listed ?? []),
         enabled: listed !== undefined,
-        refetchOnReconnect: 'always',
     });
-    const probeFailure = probe.error && !probe.isFetching ? failureKind(probe.error) : undefined;
+    const probeAgain = (): void => void (listed && probe.refetch({ cancelRefetch: false }));
+    useComeback(() => (probe.error || probe.data?.uncheckedCount) && probeAgain());
+    const probeFailure = probe.error && !probe.isFetching && !probe.data ? failureKind(probe.error) : undefined;
 
     return {
         field,
         lookupKey,
         video,
         sizes: probe.data,
+        isProbing: probe.isFetching,
+        probeAgain,
         lookup: {
             ...lookup,
             subject: 'thumbnails',
@@ -41,7 +47,7 @@ export function useThumbnails(): Thumbnails {
             failure: probeFailure ?? lookup.failure,
             savedCopyAt: probe.data && lookup.savedCopyAt,
             refresh() {
-                if (listed) void probe.refetch();
+                probeAgain();
                 return lookup.refresh();
             },
         },

@@ -1,67 +1,61 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
-import useLatestCallback from 'use-latest-callback';
 
 import { useSetting, useToolkit } from '@/context/toolkit';
-import { useChangeSettings } from '@/hooks/settings/useChangeSettings';
 import { useLookup, type Lookup } from '@/hooks/lookup/useLookup';
+import { useChangeSettings } from '@/hooks/settings/useChangeSettings';
 import { useRegion, type RegionChoice } from '@/hooks/settings/useRegion';
-import { chartKey } from '@/lib/utils/charts';
-import type { TrackedChart } from '@/types/trends.types';
+import { chartKey } from '@/lib/utils/chartKeys';
+import type { RisingReport } from '@/types/rising.types';
+import type { Chart } from '@/types/trends.types';
 
-export interface Charts extends Pick<RegionChoice, 'region' | 'isFallback' | 'recent'> {
+export type TrendsView = 'videos' | 'rising' | 'tags' | 'compare';
+
+export interface Charts extends Pick<RegionChoice, 'region' | 'otherRegion' | 'isFallback' | 'recent'> {
     category?: string;
-    otherRegion?: string;
-    chart: Lookup<TrackedChart>;
-    otherChart: Lookup<TrackedChart>;
+    chart: Lookup<Chart>;
+    otherChart: Lookup<Chart>;
+    rising: Lookup<RisingReport>;
     chooseRegion: (code: string) => void;
     chooseCategory: (id: string | undefined) => void;
     chooseOtherRegion: (code: string) => void;
 }
 
-/** The chosen chart, and while `isComparing` the same category's chart in a second region. */
-export function useCharts(isComparing: boolean): Charts {
+/** The chosen chart, and what the view needs beside it: its history, or the same chart in a second region. */
+export function useCharts(view: TrendsView): Charts {
     const { sources } = useToolkit();
-    const { region, isFallback, recent, choose, remember } = useRegion();
+    const { choose, chooseOther, ...regions } = useRegion();
     const change = useChangeSettings();
     const isLoaded = useSetting('loaded');
     const category = useSetting('category');
-    const [picked, setPicked] = useState<string>();
-    const otherRegion = picked === region ? undefined : picked;
+    const { region, otherRegion } = regions;
+    const key = isLoaded ? chartKey(region, category) : undefined;
+    const otherKey = view === 'compare' && otherRegion ? chartKey(otherRegion, category) : undefined;
 
-    const chart = useLookup(sources.chart, isLoaded ? chartKey(region, category) : undefined);
-    const otherChart = useLookup(
-        sources.chart,
-        isComparing && otherRegion ? chartKey(otherRegion, category) : undefined,
-    );
-
-    // A tab stays mounted, so coming back to it is when a stale chart gets refreshed.
-    useFocusEffect(useLatestCallback(chart.recheck));
-
-    // The lookup starts first, so that a saved chart replaces the last one with no empty list between them.
-    const chooseRegion = useLatestCallback((code: string) => {
-        void chart.start(chartKey(code, category));
-        void choose(code);
-    });
-    const chooseCategory = useLatestCallback((id: string | undefined) => {
-        void chart.start(chartKey(region, id));
-        void change({ category: id });
-    });
+    // A chart that merely opens with the tab is not one that the user asked for.
+    const [askedKey, setAskedKey] = useState<string>();
+    const chart = useLookup(sources.chart, key, key === askedKey);
+    const otherChart = useLookup(sources.chart, otherKey, otherKey === askedKey);
+    // Fetching a chart is what records its day, so its history waits for it.
+    const hasAnswered = chart.record !== undefined || (chart.failure !== undefined && chart.failure !== 'notFound');
+    const rising = useLookup(sources.rising, view === 'rising' && hasAnswered ? key : undefined, false);
 
     return {
-        region,
-        isFallback,
-        recent,
+        ...regions,
         category,
-        otherRegion,
         chart,
         otherChart,
-        chooseRegion,
-        chooseCategory,
+        rising,
+        chooseRegion(code) {
+            setAskedKey(chartKey(code, category));
+            void choose(code);
+        },
+        chooseCategory(id) {
+            setAskedKey(chartKey(region, id));
+            void change({ category: id });
+        },
         chooseOtherRegion(code) {
-            setPicked(code);
-            remember(code);
-            void otherChart.start(chartKey(code, category));
+            setAskedKey(chartKey(code, category));
+            void chooseOther(code);
         },
     };
 }

@@ -1,72 +1,70 @@
 import { useState } from 'react';
 
-import { useCharts, type Charts } from '@/hooks/trends/useCharts';
-import { useOpenTag } from '@/hooks/ranking/useOpenTag';
-import { filterByLength, type LengthFilter, type OverlapPart } from '@/lib/utils/charts';
+import { useManualRefresh } from '@/hooks/lookup/useManualRefresh';
+import { useCharts, type Charts, type TrendsView } from '@/hooks/trends/useCharts';
+import { compareCharts, type CompareChoices, type Comparison } from '@/lib/utils/chartComparison';
+import { videosOfLength } from '@/lib/utils/charts';
 import { describeMovement, type Movement } from '@/lib/utils/movement';
-import { videoRow, type ListRow } from '@/lib/utils/rankedRows';
-import { compareTags, compareVideos, listSharedTags, type Comparison } from '@/lib/utils/trendLists';
-import type { TrendItem } from '@/types/trends.types';
+import { videoRow } from '@/lib/utils/rankedRows';
+import { listRisingTags, listSharedTags, type TrendsRow } from '@/lib/utils/trendLists';
+import type { LookupStatus } from '@/types/lookup.types';
+import type { FetchedRecord } from '@/types/record.types';
+import type { RisingReport } from '@/types/rising.types';
+import type { Chart } from '@/types/trends.types';
 
-export type TrendsView = 'videos' | 'tags' | 'compare';
-
-export interface TrendsControls {
+export interface TrendsControls extends CompareChoices {
     view: TrendsView;
-    length: LengthFilter;
-    compareBy: 'videos' | 'tags';
-    part: OverlapPart;
 }
 
 interface TrendsList {
-    rows: ListRow[];
+    rows: TrendsRow[];
+    /** How many of the chart's videos pass the length filter. */
+    videoCount?: number;
     movement?: Movement;
     topTags?: string[];
-    counts?: Comparison['counts'];
+    comparison?: Comparison;
 }
 
 export interface Trends extends Charts, TrendsControls, TrendsList {
-    /** The chart's videos that pass the length filter. */
-    videos: TrendItem[];
+    /** The lookup that fills the view. */
+    shown: LookupStatus & { record?: FetchedRecord };
+    isRefreshing: boolean;
+    refresh: () => void;
     adjust: (change: Partial<TrendsControls>) => void;
-    toggleTag: (key: string) => void;
+}
+
+const FIRST_CONTROLS: TrendsControls = { view: 'videos', length: 'all', compareBy: 'videos', part: 'both' };
+
+function listFor(controls: TrendsControls, chart?: Chart, other?: Chart, report?: RisingReport): TrendsList {
+    if (controls.view === 'rising') return report ? listRisingTags(report) : { rows: [] };
+    if (!chart) return { rows: [] };
+    if (controls.view === 'compare') {
+        const comparison = other && compareCharts(chart, other, controls);
+        return { rows: comparison?.rows ?? [], comparison };
+    }
+    const videos = videosOfLength(chart, controls.length);
+    if (controls.view === 'tags') return { ...listSharedTags(videos, !chart.category), videoCount: videos.length };
+    const movement = describeMovement(chart);
+    const rows = videos.map((video) => videoRow(video, { move: movement?.moves.get(video.videoId) }));
+    return { rows, movement, videoCount: videos.length };
 }
 
 export function useTrends(): Trends {
-    const [controls, setControls] = useState<TrendsControls>({
-        view: 'videos',
-        length: 'all',
-        compareBy: 'videos',
-        part: 'both',
-    });
-    const [openKey, toggleTag] = useOpenTag();
-    const { view, length, compareBy, part } = controls;
-    const charts = useCharts(view === 'compare');
-    const chart = charts.chart.record;
-    const other = charts.otherChart.record;
-    const videos = filterByLength(chart?.items ?? [], length);
+    const [controls, setControls] = useState(FIRST_CONTROLS);
+    const { view } = controls;
+    const charts = useCharts(view);
+    const { chart, otherChart, rising, otherRegion } = charts;
 
-    function buildList(): TrendsList {
-        if (!chart) return { rows: [] };
-        if (view === 'tags') return listSharedTags(videos, openKey);
-        if (view === 'videos') {
-            const movement = describeMovement(chart);
-            return {
-                movement,
-                rows: videos.map((video) => videoRow(video, { move: movement?.moves.get(video.videoId) })),
-            };
-        }
-        if (!other) return { rows: [] };
-        const here = { region: chart.region, videos };
-        const there = { region: other.region, videos: filterByLength(other.items, length) };
-        return compareBy === 'videos' ? compareVideos(here, there, part) : compareTags(here, there, part, openKey);
-    }
+    // Until the history is asked for, the chart's own state says why there is none.
+    const shown = view === 'rising' && (rising.record || rising.failure || rising.isLoading) ? rising : chart;
+    const beside = view === 'compare' && otherRegion ? [otherChart] : shown === rising ? [chart] : [];
 
     return {
         ...charts,
         ...controls,
-        ...buildList(),
-        videos,
+        ...listFor(controls, chart.record, otherChart.record, rising.record),
+        ...useManualRefresh(shown, ...beside),
+        shown,
         adjust: (change) => setControls((current) => ({ ...current, ...change })),
-        toggleTag,
     };
 }

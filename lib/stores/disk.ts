@@ -1,21 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ZodType } from 'zod';
 
+import { loadSchemas } from '@/lib/services/device/loadSchemas';
+import { watchOtherWindows } from '@/lib/services/device/otherWindows';
+import type { Format } from '@/lib/stores/formats';
+
 const NAMESPACE = 'creator-toolkit:';
-const FORMAT_VERSION = 1;
 
-const encode = (data: unknown): string => JSON.stringify({ version: FORMAT_VERSION, data });
+const encode = <T>({ version }: Format<T>, data: T): string => JSON.stringify({ version, data });
 
-function decode<T>(text: string, schema: ZodType<T>): T | undefined {
+function decode<T>(text: string, { version, alsoReads = [] }: Format<T>, schema: ZodType<T>): T | undefined {
     try {
-        const { version, data } = JSON.parse(text) as { version?: unknown; data?: unknown };
-        return version === FORMAT_VERSION ? schema.parse(data) : undefined;
+        const stored = JSON.parse(text) as { version: number; data?: unknown };
+        return [version, ...alsoReads].includes(stored.version) ? schema.parse(stored.data) : undefined;
     } catch {
         return undefined;
     }
 }
 
-export const storedBytes = (data: unknown): number => new TextEncoder().encode(encode(data)).length;
+export const storedBytes = <T>(format: Format<T>, data: T): number =>
+    new TextEncoder().encode(encode(format, data)).length;
 
 /** Versioned JSON values on the device. Each method rejects when the storage itself fails. */
 export const disk = {
@@ -29,14 +33,18 @@ export const disk = {
     },
 
     /** Undefined if the value is missing, damaged or of another version. */
-    async read<T>(key: string, schema: ZodType<T>): Promise<T | undefined> {
+    async read<T>(key: string, format: Format<T>): Promise<T | undefined> {
         const text = await AsyncStorage.getItem(NAMESPACE + key);
-        return text === null ? undefined : decode(text, schema);
+        return text === null ? undefined : decode(text, format, format.schema(await loadSchemas()));
     },
 
-    write(key: string, data: unknown): Promise<void> {
-        return AsyncStorage.setItem(NAMESPACE + key, encode(data));
+    write<T>(key: string, format: Format<T>, data: T): Promise<void> {
+        return AsyncStorage.setItem(NAMESPACE + key, encode(format, data));
     },
+
+    /** Calls back with each key that another window of the app changes. Returns the way to stop. */
+    watch: (onChange: (key: string) => void): (() => void) =>
+        watchOtherWindows((key) => key.startsWith(NAMESPACE) && onChange(key.slice(NAMESPACE.length))),
 
     async remove(keys: readonly string[]): Promise<void> {
         if (keys.length) await AsyncStorage.multiRemove(keys.map((key) => NAMESPACE + key));

@@ -3,7 +3,8 @@ import { createDeviceStores } from '@/lib/stores/deviceStores';
 import { ago, ESTIMATE, numbered, videoOf } from '@/testing/records';
 import { storage } from '@/testing/storage';
 
-const saveAll = (estimates, labels) => Promise.all(labels.map((label) => estimates.save({ ...ESTIMATE, label })));
+const saveAll = (estimates, labels) =>
+    Promise.all(labels.map((label) => estimates.save({ ...ESTIMATE, label }, { id: label })));
 const labelsOf = (estimates) => estimates.state.getState().calculations.map(({ label }) => label);
 
 async function reopen() {
@@ -104,4 +105,14 @@ test('an undo that cannot be written can be tried again', async () => {
     storage.mend();
     await estimates.undo();
     expect((await reopen()).state.getState().calculations).toEqual([original]);
+});
+
+test('Clear all leaves an unreadable record where it is, and still counts it', async () => {
+    await saveAll(createDeviceStores().estimates, numbered('e', 30));
+    const [oldest] = storage.keys('estimate:');
+    storage.values.set(oldest, '{"version":2,"data":{}}');
+    const estimates = await reopen();
+    await estimates.clear();
+    expect([...storage.values]).toEqual([[oldest, '{"version":2,"data":{}}']]);
+    expect(estimates.state.getState()).toMatchObject({ calculations: [], unreadableCount: 1 });
 });

@@ -1,13 +1,11 @@
-import { getRandomValues } from 'expo-crypto';
-import { v4 } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { SECOND_MS, UNDO_MS } from '@/config/limits';
 import { disk, withRoom } from '@/lib/stores/disk';
+import { estimateRecords } from '@/lib/stores/estimateRecords';
 import { createQueue } from '@/lib/stores/queue';
-import { calculationSchema, type Calculation, type EstimateValues } from '@/types/calculation.types';
+import type { Calculation, EstimateValues } from '@/types/calculation.types';
 
-const PREFIX = 'estimate:';
 const ESTIMATES_PER_READ = 20;
 
 export interface EstimatesState {
@@ -23,20 +21,25 @@ export interface EstimatesState {
 export interface EstimatesStore {
     state: StoreApi<EstimatesState>;
     readMore(): Promise<void>;
-    /** Stores a new estimate, or new values for `original`. */
-    save(values: EstimateValues, original?: Calculation): Promise<void>;
+    /** Every readable estimate, newest first. */
+    readAll(): Promise<Calculation[]>;
+    /** Stores a new estimate, or new values for the one with this ID and date. */
+    save(values: EstimateValues, identity: { id: string; createdAt?: string }): Promise<Calculation>;
     remove(calculation: Calculation): Promise<void>;
     undo(): Promise<void>;
     clear(): Promise<void>;
+    /** Takes in what another window stored under a key. */
+    follow(key: string): void;
 }
 
-// A record per key makes every change one write, and the date in the key sorts them without reading any.
-const keyOf = ({ createdAt, id }: Calculation): string => `${PREFIX}${createdAt}:${id}`;
-// Browsers offer randomUUID only over HTTPS, and a backend on a home network has none.
-const newId = (): string => v4({ random: getRandomValues(new Uint8Array(16)) });
+/** Told when the estimate under a key has gone, or another window has changed it. */
+export type EstimateListener = (key: string, now: Calculation | undefined) => void;
+
+const { keyOf, readSound, keysNewestFirst } = estimateRecords;
+
 const newestFirst = (a: Calculation, b: Calculation): number => (keyOf(a) < keyOf(b) ? 1 : -1);
 
-export function createEstimatesStore(makeRoom: () => Promise<boolean>): EstimatesStore {
+export function createEstimatesStore(makeRoom: () => Promise<boolean>, onChange: EstimateListener): EstimatesStore {
     const state = createStore<EstimatesState>(() => ({
         status: 'unopened',
         calculations: [],
@@ -49,29 +52,33 @@ export function createEstimatesStore(makeRoom: () => Promise<boolean>): Estimate
     let lastSavedAt = 0;
 
     function list(added: Calculation[]): void {
+        if (!unreadKeys || !added.length) return;
         state.setState(({ calculations }) => {
             const byId = new Map([...calculations, ...added].map((calculation) => [calculation.id, calculation]));
             return { calculations: [...byId.values()].sort(newestFirst) };
         });
     }
 
-    /** An unreadable record is counted and stays under its own key, which nothing writes to again. */
-    async function readPage(): Promise<void> {
-        unreadKeys ??= (await disk.keys(PREFIX)).sort().reverse();
-        const page = await Promise.allSettled(
-            unreadKeys.slice(0, ESTIMATES_PER_READ).map((key) => disk.read(key, calculationSchema)),
-        );
-        if (page.length && page.every(({ status }) => status === 'rejected')) throw new Error('The storage is failing');
-        const readable = page.flatMap((read) => (read.status === 'fulfilled' && read.value) || []);
-        unreadKeys = unreadKeys.slice(ESTIMATES_PER_READ);
-        if (readable.length) list(readable);
-        state.setState(({ unreadableCount }) => ({ unreadableCount: unreadableCount + page.length - readable.length }));
-        if (!readable.length && unreadKeys.length) await readPage();
+    function unlist(key: string): void {
+        unreadKeys = unreadKeys?.filter((unread) => unread !== key);
+        state.setState(({ calculations }) => ({ calculations: calculations.filter((kept) => keyOf(kept) !== key) }));
+        onChange(key, undefined);
     }
 
-    async function write(calculation: Calculation): Promise<void> {
-        await withRoom(() => disk.write(keyOf(calculation), calculation), makeRoom);
-        if (unreadKeys) list([calculation]);
+    async function readPage(): Promise<void> {
+        unreadKeys ??= await keysNewestFirst();
+        const page = unreadKeys.slice(0, ESTIMATES_PER_READ);
+        const sound = await readSound(page);
+        unreadKeys = unreadKeys.slice(page.length);
+        list(sound);
+        state.setState(({ unreadableCount }) => ({ unreadableCount: unreadableCount + page.length - sound.length }));
+        if (!sound.length && unreadKeys.length) await readPage();
+    }
+
+    async function write(calculation: Calculation): Promise<Calculation> {
+        await withRoom(() => estimateRecords.write(calculation), makeRoom);
+        list([calculation]);
+        return calculation;
     }
 
     function closeUndo(id: string): void {
@@ -89,8 +96,18 @@ export function createEstimatesStore(makeRoom: () => Promise<boolean>): Estimate
         state.setState(({ undoable }) => ({ undoable: [...undoable, calculation] }));
     }
 
+    async function takeIn(key: string): Promise<void> {
+        const [now] = await readSound([key]);
+        if (!now) return unlist(key);
+        // It is back, and an Undo here would put an older version over it.
+        if (undoTimers.has(now.id)) closeUndo(now.id);
+        if (!unreadKeys?.includes(key)) list([now]);
+        onChange(key, now);
+    }
+
     return {
         state,
+
         readMore: () =>
             enqueue(async () => {
                 // A list asks whenever it is redrawn at its end, so a change of state here would have it ask for ever.
@@ -98,43 +115,46 @@ export function createEstimatesStore(makeRoom: () => Promise<boolean>): Estimate
                 await readPage();
                 state.setState({ status: 'open' });
             }).catch(() => state.setState((now) => (now.status === 'failed' ? now : { status: 'failed' }))),
-        save: (values, original) =>
+
+        readAll: () => enqueue(async () => readSound(await keysNewestFirst())),
+
+        save: (values, { id, createdAt }) =>
             enqueue(() => {
                 // Two saves within one tick of a coarse clock still keep their order.
                 const isSameTick = lastSavedAt >= Date.now() && lastSavedAt - Date.now() < SECOND_MS;
                 lastSavedAt = isSameTick ? lastSavedAt + 1 : Date.now();
                 const now = new Date(lastSavedAt).toISOString();
-                return write({
-                    id: original?.id ?? newId(),
-                    ...values,
-                    createdAt: original?.createdAt ?? now,
-                    updatedAt: now,
-                });
+                return write({ id, ...values, createdAt: createdAt ?? now, updatedAt: now });
             }),
+
         remove: (calculation) =>
             enqueue(async () => {
                 await disk.remove([keyOf(calculation)]);
-                unreadKeys = unreadKeys?.filter((key) => key !== keyOf(calculation));
-                state.setState(({ calculations }) => ({
-                    calculations: calculations.filter(({ id }) => id !== calculation.id),
-                }));
+                unlist(keyOf(calculation));
                 openUndo(calculation);
             }),
-        undo() {
+
+        async undo() {
             const calculation = state.getState().undoable.at(-1);
-            if (!calculation) return Promise.resolve();
+            if (!calculation) return;
             closeUndo(calculation.id);
-            return enqueue(() => write(calculation)).catch((error: unknown) => {
+            await enqueue(() => write(calculation)).catch((error: unknown) => {
                 openUndo(calculation);
                 throw error;
             });
         },
+
         clear: () =>
             enqueue(async () => {
-                await disk.remove(await disk.keys(PREFIX));
+                const keys = await keysNewestFirst();
+                const soundKeys = (await readSound(keys)).map(keyOf);
+                await disk.remove(soundKeys);
                 [...undoTimers.keys()].forEach(closeUndo);
                 unreadKeys = [];
-                state.setState({ calculations: [], unreadableCount: 0 });
+                state.setState({ calculations: [], unreadableCount: keys.length - soundKeys.length });
+                soundKeys.forEach((key) => onChange(key, undefined));
             }),
+
+        follow: (key) => void (estimateRecords.isKey(key) && enqueue(() => takeIn(key)).catch(() => undefined)),
     };
 }

@@ -1,32 +1,51 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import { DEVICE_CACHE } from '@/config/limits';
+import { FORMATS } from '@/lib/stores/formats';
 import { createShelf, type Copies, type Shelf } from '@/lib/stores/shelf';
+import { isPastRetention } from '@/lib/utils/dates';
 import { cardThumbnailUrl } from '@/lib/utils/thumbnails';
-import { channelLookupSchema, type ChannelLookup } from '@/types/channel.types';
-import type { HashtagSet } from '@/types/hashtags.types';
-import { keywordResultSchema, type KeywordResult } from '@/types/keywords.types';
+import type { ChannelLookup } from '@/types/channel.types';
+import type { HashtagChoices, HashtagSet } from '@/types/hashtags.types';
+import type { KeywordResult } from '@/types/keywords.types';
+import type { RisingReport } from '@/types/rising.types';
 import type { ShelfEntry } from '@/types/shelf.types';
-import { trackedChartSchema, type TrackedChart } from '@/types/trends.types';
-import { videoLookupSchema, type VideoLookup } from '@/types/video.types';
+import type { Chart } from '@/types/trends.types';
+import type { VideoLookup, VideoPreview } from '@/types/video.types';
+
+/** What outlives a screen but not the app. */
+export interface SessionMemory {
+    /** Goes up each time that the cache is cleared, which empties the screens too. */
+    clearCount: number;
+    /** The list row that was last opened in Tags. */
+    openedRow?: VideoPreview;
+    /** By keyword. */
+    hashtagChoices: ReadonlyMap<string, HashtagChoices>;
+}
 
 export interface LookupCache {
     videos: Shelf<VideoLookup>;
-    charts: Shelf<TrackedChart>;
+    charts: Shelf<Chart>;
+    rising: Shelf<RisingReport>;
     searches: Shelf<KeywordResult>;
     channels: Shelf<ChannelLookup>;
     /** In memory only. */
     hashtags: Copies<HashtagSet>;
+    session: StoreApi<SessionMemory>;
     dropExpired(): Promise<void>;
     dropSamples(): Promise<void>;
     clear(): Promise<void>;
     /** Frees some space for the user's own work. False if there is no cache left to give up. */
     makeRoom(): Promise<boolean>;
+    /** Takes in what another window stored under a key. */
+    follow(key: string): void;
 }
 
 /** Every copy of YouTube data on the device. */
 export function createLookupCache(): LookupCache {
     const videos = createShelf({
         name: 'video',
-        schema: () => videoLookupSchema,
+        format: FORMATS.video,
         ...DEVICE_CACHE.video,
         describe: (video) => ({
             title: video.title,
@@ -34,18 +53,15 @@ export function createLookupCache(): LookupCache {
             imageUrl: cardThumbnailUrl(video.thumbnails),
         }),
     });
-    const charts = createShelf({
-        name: 'chart',
-        schema: () => trackedChartSchema,
-        ...DEVICE_CACHE.chart,
-        describe: (chart) => ({ datedAt: chart.previous?.fetchedAt ?? chart.fetchedAt }),
-    });
-    const searches = createShelf({ name: 'search', schema: () => keywordResultSchema, ...DEVICE_CACHE.search });
-    const channels = createShelf({ name: 'channel', schema: () => channelLookupSchema, ...DEVICE_CACHE.channel });
+    const charts = createShelf({ name: 'chart', format: FORMATS.chart, ...DEVICE_CACHE.chart });
+    const rising = createShelf({ name: 'rising', format: FORMATS.rising, ...DEVICE_CACHE.rising });
+    const searches = createShelf({ name: 'search', format: FORMATS.search, ...DEVICE_CACHE.search });
+    const channels = createShelf({ name: 'channel', format: FORMATS.channel, ...DEVICE_CACHE.channel });
     const hashtagSets = new Map<string, HashtagSet>();
+    const session = createStore<SessionMemory>(() => ({ clearCount: 0, hashtagChoices: new Map() }));
 
     // Cheapest to lose first: searches are scarce, and videos are the offline promise.
-    const shelves = [charts, channels, searches, videos];
+    const shelves = [rising, charts, channels, searches, videos];
     const keepOnly = async (test: (entry: ShelfEntry) => boolean): Promise<void> => {
         await Promise.all(shelves.map((shelf) => shelf.keepOnly(test)));
     };
@@ -53,6 +69,7 @@ export function createLookupCache(): LookupCache {
     return {
         videos,
         charts,
+        rising,
         searches,
         channels,
         hashtags: {
@@ -60,15 +77,21 @@ export function createLookupCache(): LookupCache {
             save: async (keyword, set) => void hashtagSets.set(keyword, set),
             remove: async (keyword) => void hashtagSets.delete(keyword),
         },
-        dropExpired: () => keepOnly(() => true).catch(() => undefined),
+        session,
+        dropExpired() {
+            hashtagSets.forEach((set, keyword) => isPastRetention(set.fetchedAt) && hashtagSets.delete(keyword));
+            return keepOnly(() => true).catch(() => undefined);
+        },
         dropSamples: () => keepOnly(({ sample }) => !sample).catch(() => undefined),
         clear() {
             hashtagSets.clear();
+            session.setState(({ clearCount }) => ({ clearCount: clearCount + 1, hashtagChoices: new Map() }), true);
             return keepOnly(() => false);
         },
         async makeRoom() {
             for (const shelf of shelves) if (await shelf.makeRoom()) return true;
             return false;
         },
+        follow: (key) => shelves.forEach((shelf) => shelf.follow(key)),
     };
 }

@@ -1,11 +1,11 @@
-import type { ZodType } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { disk, storedBytes, withRoom } from '@/lib/stores/disk';
+import type { Format } from '@/lib/stores/formats';
 import { createQueue } from '@/lib/stores/queue';
 import { isPastRetention } from '@/lib/utils/dates';
 import type { FetchedRecord } from '@/types/record.types';
-import { shelfIndexSchema, type ShelfEntry } from '@/types/shelf.types';
+import type { ShelfEntry } from '@/types/shelf.types';
 
 /** Where a lookup keeps its copies. A copy is a convenience, so none of these rejects. */
 export interface Copies<T> {
@@ -21,12 +21,13 @@ export interface Shelf<T> extends Copies<T> {
     keepOnly(test: (entry: ShelfEntry) => boolean): Promise<void>;
     /** Drops the least recently used quarter. False if the shelf was empty. */
     makeRoom(): Promise<boolean>;
+    /** Takes in what another window stored under a key. */
+    follow(key: string): void;
 }
 
 interface ShelfOptions<T> {
     name: string;
-    /** A function, so that no schema is built before the first screen is up. */
-    schema: () => ZodType<T>;
+    format: Format<T>;
     maxEntries: number;
     maxBytes: number;
     describe?: (record: T) => Partial<ShelfEntry>;
@@ -34,8 +35,10 @@ interface ShelfOptions<T> {
 
 /** A bounded, least-recently-used cache on the device: a value per record, and an index that can be rebuilt. */
 export function createShelf<T extends FetchedRecord>(options: ShelfOptions<T>): Shelf<T> {
-    const { name, schema, maxEntries, maxBytes, describe } = options;
+    const { name, format, maxEntries, maxBytes, describe } = options;
     const indexKey = `index:${name}`;
+    // The index shares its records' version, so that a new version has them all read and written again.
+    const indexFormat: Format<ShelfEntry[]> = { version: format.version, schema: ({ shelfIndex }) => shelfIndex };
     const prefix = `cache:${name}:`;
     const index = createStore<ShelfEntry[] | undefined>(() => undefined);
     const enqueue = createQueue();
@@ -44,7 +47,7 @@ export function createShelf<T extends FetchedRecord>(options: ShelfOptions<T>): 
 
     const entryFor = (key: string, record: T): ShelfEntry => ({
         key,
-        bytes: storedBytes(record),
+        bytes: storedBytes(format, record),
         datedAt: record.fetchedAt,
         sample: record.sample,
         ...describe?.(record),
@@ -65,19 +68,21 @@ export function createShelf<T extends FetchedRecord>(options: ShelfOptions<T>): 
         );
         index.setState(kept, true);
         // If this write is lost, the next load finds the records by their keys.
-        await (kept.length ? disk.write(indexKey, kept) : disk.remove([indexKey])).catch(() => undefined);
+        await (kept.length ? disk.write(indexKey, indexFormat, kept) : disk.remove([indexKey])).catch(() => undefined);
     }
 
     /** Mends what a cut between two writes leaves: entries without a record, and records without an entry. */
     async function load(): Promise<void> {
         const unlisted = new Set((await disk.keys(prefix)).map((key) => key.slice(prefix.length)));
-        const stored = unlisted.size ? ((await disk.read(indexKey, shelfIndexSchema)) ?? []) : [];
+        const stored = unlisted.size ? ((await disk.read(indexKey, indexFormat)) ?? []) : [];
         const listed = stored.filter(({ key }) => unlisted.delete(key));
         const found: ShelfEntry[] = [];
         for (const key of unlisted) {
-            const value = await disk.read(prefix + key, schema());
+            const value = await disk.read(prefix + key, format);
             if (value) found.push(entryFor(key, value));
-            else await disk.remove([prefix + key]);
+            await (value
+                ? disk.write(prefix + key, format, value).catch(() => undefined)
+                : disk.remove([prefix + key]));
         }
         const isSound = !found.length && withinBudget(listed).length === stored.length;
         if (isSound) index.setState(listed, true);
@@ -107,7 +112,7 @@ export function createShelf<T extends FetchedRecord>(options: ShelfOptions<T>): 
             quietly(async () => {
                 const entry = entries().find((candidate) => candidate.key === key);
                 if (!entry) return undefined;
-                const value = await disk.read(prefix + key, schema());
+                const value = await disk.read(prefix + key, format);
                 const record = isPastRetention(entry.datedAt) ? undefined : value;
                 if (!record) await commit(without(key));
                 // The reader does not wait for the new order to be written.
@@ -118,7 +123,7 @@ export function createShelf<T extends FetchedRecord>(options: ShelfOptions<T>): 
             quietly(async () => {
                 const entry = entryFor(key, record);
                 if (entry.bytes > maxBytes) return;
-                await withRoom(() => disk.write(prefix + key, record), dropOldest);
+                await withRoom(() => disk.write(prefix + key, format, record), dropOldest);
                 await commit([entry, ...without(key)]);
             }),
         remove: (key) => quietly(() => commit(without(key))),
@@ -128,5 +133,7 @@ export function createShelf<T extends FetchedRecord>(options: ShelfOptions<T>): 
                 if (kept.length < entries().length) await commit(kept);
             }),
         makeRoom: async () => (await quietly(dropOldest)) ?? false,
+
+        follow: (key) => void (key === indexKey && enqueue(load).catch(() => undefined)),
     };
 }

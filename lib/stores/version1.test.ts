@@ -36,5 +36,20 @@ test.each([
 ])('the %s copies of format 1 open whole', async (prefix, shelf, count) => {
     const records = recordsUnder(`cache:${prefix}:`);
     expect(records).toHaveLength(count);
-    for (const [key, record] of records) expect(await stores.cache[shelf].read(key)).toMatchObject(record);
+    // A chart no longer keeps an earlier ranking: the backend does.
+    for (const [key, { previous, ...record }] of records)
+        expect(await stores.cache[shelf].read(key)).toMatchObject(record);
+});
+
+test('a chart of format 1 is kept for 30 days from its own date, and its earlier ranking is erased', async () => {
+    jest.setSystemTime(new Date('2027-02-05T12:00:00Z'));
+    await stores.cache.dropExpired();
+    expect(await stores.cache.charts.read('US')).toMatchObject({ region: 'US' });
+    expect(storage.values.get('creator-toolkit:cache:chart:US')).not.toContain('previous');
+});
+
+test('opening format 1 rewrites no estimate and no setting', async () => {
+    await Promise.all([stores.settings.load(), stores.estimates.readMore(), stores.cache.dropExpired()]);
+    const own = Object.entries(stored).filter(([key]) => /estimate|settings/.test(key));
+    expect(own.map(([key]) => [key, storage.values.get(key)])).toEqual(own);
 });

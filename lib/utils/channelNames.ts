@@ -12,6 +12,13 @@ export interface ChannelTagged extends Tagged {
 }
 
 const bare = (text: string): string => foldForMatching(text).match(LETTERS_AND_DIGITS)?.join('') ?? '';
+const nameOf = (channelTitle: string): string => bare(channelTitle.replace(ADDED_TO_A_NAME, ''));
+
+/** A channel's name without case, spaces or punctuation, if one of these tags holds it. */
+export function nameHeldBy(tags: readonly string[], channelTitle: string): string | undefined {
+    const name = nameOf(channelTitle);
+    return name && tags.some((tag) => bare(tag).includes(name)) ? name : undefined;
+}
 
 /**
  * The tags that hold the name of a channel whose video carries them, by key, each with that channel's title.
@@ -26,8 +33,7 @@ export function findChannelNames(counts: readonly TagCount<ChannelTagged>[]): Ma
         channelsByText.set(text, channels);
         for (const { channelId, channelTitle } of videos) {
             channels.add(channelId);
-            if (!nameByTitle.has(channelTitle))
-                nameByTitle.set(channelTitle, bare(channelTitle.replace(ADDED_TO_A_NAME, '')));
+            if (!nameByTitle.has(channelTitle)) nameByTitle.set(channelTitle, nameOf(channelTitle));
         }
     }
 

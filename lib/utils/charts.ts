@@ -1,6 +1,7 @@
 import { SHORT_VIDEO_SECONDS } from '@/config/limits';
 import { CHARTED_CATEGORIES } from '@/data/categories';
-import type { TrendItem } from '@/types/trends.types';
+import type { RankedVideo } from '@/lib/utils/rankedRows';
+import type { Chart, TrendItem } from '@/types/trends.types';
 
 export type LengthFilter = 'all' | 'short' | 'long' | 'live';
 
@@ -12,11 +13,9 @@ const MATCHES_LENGTH: Record<LengthFilter, (item: TrendItem) => boolean> = {
     live: (item) => item.live,
 };
 
-export const filterByLength = (items: readonly TrendItem[], filter: LengthFilter): TrendItem[] =>
-    items.filter(MATCHES_LENGTH[filter]);
-
-export const chartKey = (region: string, category: string | undefined): string =>
-    category ? `${region}/${category}` : region;
+/** The chart's videos of one length, each dated as the chart is. */
+export const videosOfLength = ({ items, fetchedAt, sample }: Chart, filter: LengthFilter): RankedVideo[] =>
+    items.filter(MATCHES_LENGTH[filter]).map((item) => ({ ...item, fetchedAt, sample }));
 
 export interface CategoryShare {
     name: string;
@@ -26,7 +25,7 @@ export interface CategoryShare {
 const NAMED_SHARES = 3;
 
 /** The largest categories of a chart, then the rest as "Other". */
-export function categoryMix(items: readonly TrendItem[]): CategoryShare[] {
+export function categoryMix(items: readonly RankedVideo[]): CategoryShare[] {
     const largest = CHARTED_CATEGORIES.map(({ id, name }) => ({
         name,
         count: items.filter((item) => item.categoryId === id).length,
@@ -35,20 +34,4 @@ export function categoryMix(items: readonly TrendItem[]): CategoryShare[] {
         .slice(0, NAMED_SHARES);
     const rest = items.length - largest.reduce((sum, { count }) => sum + count, 0);
     return [...largest, { name: 'Other', count: rest }].filter(({ count }) => count > 0);
-}
-
-export type OverlapPart = 'both' | 'here' | 'there';
-
-/** Each entry as it stands on its own side; in `both`, with its twin from the other side. */
-export type Overlap<T> = Record<OverlapPart, { entry: T; twin?: T }[]>;
-
-export function overlap<T>(here: readonly T[], there: readonly T[], keyOf: (entry: T) => string): Overlap<T> {
-    const hereKeys = new Set(here.map(keyOf));
-    const thereByKey = new Map(there.map((entry) => [keyOf(entry), entry]));
-    const paired = here.map((entry) => ({ entry, twin: thereByKey.get(keyOf(entry)) }));
-    return {
-        both: paired.filter(({ twin }) => twin),
-        here: paired.filter(({ twin }) => !twin),
-        there: there.filter((entry) => !hereKeys.has(keyOf(entry))).map((entry) => ({ entry })),
-    };
 }

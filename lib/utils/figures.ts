@@ -1,20 +1,18 @@
 export const MISSING_FIGURE = '—';
 
-const groupThousands = (digits: string): string => digits.replace(/\B(?=(\d{3})+$)/g, ',');
+const COUNT = new Intl.NumberFormat('en-US');
+const DOLLARS = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
 
 export const showCount = (count: number | undefined): string =>
-    count === undefined ? MISSING_FIGURE : groupThousands(String(count));
+    count === undefined ? MISSING_FIGURE : COUNT.format(count);
 
 export const showCountOf = (count: number | undefined, noun: string): string =>
     `${showCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 
-/** A decimal string of up to two places as dollars, without passing through a float. */
-export function showDollars(amount: string): string {
-    const [whole = '0', cents = ''] = amount.split('.');
-    return `$${groupThousands(whole)}.${cents.padEnd(2, '0')}`;
-}
+/** An amount has at most 14 digits, and a double keeps 15. */
+export const showDollars = (amount: string): string => DOLLARS.format(Number(amount));
 
-export const twoDigits = (value: number): string => String(value).padStart(2, '0');
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 export function showDuration(totalSeconds: number): string {
     const hours = Math.floor(totalSeconds / 3600);

@@ -2,11 +2,19 @@ import { showCountOf } from '@/lib/utils/figures';
 import type { Move } from '@/lib/utils/movement';
 import type { TagCount } from '@/lib/utils/tagCounts';
 import type { TrendItem } from '@/types/trends.types';
-import type { VideoFacts } from '@/types/video.types';
+import type { VideoFacts, VideoPreview } from '@/types/video.types';
 
-export type RankedVideo = VideoFacts & Pick<TrendItem, 'rank' | 'thumbUrl'> & Partial<TrendItem>;
+/** A video in a list, dated and labelled as the list itself is. */
+export type RankedVideo = VideoPreview & Pick<TrendItem, 'rank'> & Partial<TrendItem>;
+
+/** A video under an opened tag. Where it is a list's own row, that row comes with it. */
+export interface TagVideo extends Pick<VideoFacts, 'videoId' | 'title' | 'channelTitle'> {
+    place?: string;
+    row?: RankedVideo;
+}
 
 export interface VideoListRow {
+    key: string;
     kind: 'video';
     video: RankedVideo;
     move?: Move;
@@ -14,38 +22,49 @@ export interface VideoListRow {
 }
 
 export interface TagListRow {
+    key: string;
     kind: 'tag';
-    count: TagCount<RankedVideo>;
+    tag: string;
     usage: string;
-    /** How much of its bar to fill, from 0 to 1. */
-    share: number;
-    isOpen: boolean;
+    /** The shares that `usage` states, from 0 to 1. */
+    shares: number[];
+    isFaint: boolean;
+    videos: TagVideo[];
+}
+
+export interface HeadingRow {
+    key: string;
+    kind: 'heading';
+    text: string;
+    detail?: string;
 }
 
 /** A row of the lists in Trends and Keywords. */
-export type ListRow = VideoListRow | TagListRow | { kind: 'heading'; text: string };
+export type ListRow = VideoListRow | TagListRow | HeadingRow;
+
+export const headingRow = (text: string, detail?: string): HeadingRow => ({
+    key: `heading ${text}`,
+    kind: 'heading',
+    text,
+    detail,
+});
 
 export const videoRow = (video: RankedVideo, extra?: Pick<VideoListRow, 'move' | 'note'>): VideoListRow => ({
+    key: `video ${video.rank} ${video.videoId}`,
     kind: 'video',
     video,
     ...extra,
 });
 
-export const describeUsage = ({ videos, channelCount }: TagCount<RankedVideo>, total: number): string =>
-    `${videos.length} of ${showCountOf(total, 'video')} · ${showCountOf(channelCount, 'channel')}`;
+export const tagVideos = (videos: readonly RankedVideo[], region?: string): TagVideo[] =>
+    videos.map((row) => ({ ...row, row, place: region ? `#${row.rank} in ${region}` : `#${row.rank}` }));
 
-/** A row per tag, with bars scaled to the most used. */
-export function tagRows(
-    counts: readonly TagCount<RankedVideo>[],
-    openKey: string | undefined,
-    usageOf: (count: TagCount<RankedVideo>) => string,
-): TagListRow[] {
-    const most = Math.max(...counts.map(({ videos }) => videos.length));
-    return counts.map((count) => ({
-        kind: 'tag',
-        count,
-        usage: usageOf(count),
-        share: count.videos.length / most,
-        isOpen: count.key === openKey,
-    }));
-}
+export const tagRow = ({ key, tag, videos, channelCount }: TagCount<RankedVideo>, total: number): TagListRow => ({
+    key: `tag ${key}`,
+    kind: 'tag',
+    tag,
+    usage: `${videos.length} of ${showCountOf(total, 'video')} · ${showCountOf(channelCount, 'channel')}`,
+    shares: [videos.length / total],
+    isFaint: channelCount === 1,
+    videos: tagVideos(videos),
+});

@@ -49,7 +49,8 @@ export const tagCharacters = (tags: readonly string[]): number =>
 
 /** The longest run of leading tags that YouTube would accept on one video. */
 export function leadingTagsThatFit(tags: readonly string[]): string[] {
-    const firstOver = tags.findIndex((_, index) => tagCharacters(tags.slice(0, index + 1)) > TAG_CHARACTER_LIMIT);
+    let used = -1;
+    const firstOver = tags.findIndex((tag) => (used += tagCharacters([tag]) + 1) > TAG_CHARACTER_LIMIT);
     return tags.slice(0, firstOver < 0 ? undefined : firstOver);
 }
 

@@ -1,63 +1,74 @@
-import { overlap, type Overlap, type OverlapPart } from '@/lib/utils/charts';
+import { CHANNEL_NAMES_REASON } from '@/data/notices';
+import { findChannelNames } from '@/lib/utils/channelNames';
+import { categoryMix, type CategoryShare } from '@/lib/utils/charts';
 import { showCountOf } from '@/lib/utils/figures';
-import { describeUsage, tagRows, videoRow, type ListRow, type RankedVideo } from '@/lib/utils/rankedRows';
-import { countTags, leadingTagsThatFit, type TagCount } from '@/lib/utils/tagCounts';
+import { headingRow, tagRow, type ListRow, type RankedVideo, type TagVideo } from '@/lib/utils/rankedRows';
+import { countTags, isShared, leadingTagsThatFit, tagKey, type TagCount } from '@/lib/utils/tagCounts';
+import type { DayCount } from '@/lib/utils/trendLine';
+import type { RisingReport, RisingTag } from '@/types/rising.types';
 
-export interface SharedTagList {
-    rows: ListRow[];
+export interface RisingRow {
+    key: string;
+    kind: 'rising';
+    tag: string;
+    usage: string;
+    points: DayCount[];
+    videos: TagVideo[];
+}
+
+export type TrendsRow = ListRow | RisingRow | { key: string; kind: 'mix'; shares: CategoryShare[] };
+
+export interface TagList {
+    rows: TrendsRow[];
+    /** What Copy top tags takes. */
     topTags: string[];
 }
 
+const section = (heading: ListRow, rows: TrendsRow[]): TrendsRow[] => (rows.length ? [heading, ...rows] : []);
+
 /** Tags that several channels use come first, so that one channel's boilerplate does not pass for a trend. */
-export function listSharedTags(videos: readonly RankedVideo[], openKey: string | undefined): SharedTagList {
-    const all = tagRows(countTags(videos), openKey, (count) => describeUsage(count, videos.length));
-    const shared = all.filter(({ count }) => count.channelCount > 1);
-    const lone = all.filter(({ count }) => count.channelCount === 1);
-    const heading: ListRow[] = lone.length ? [{ kind: 'heading', text: 'Used by one channel only' }] : [];
+export function listSharedTags(videos: readonly RankedVideo[], showsMix: boolean): TagList {
+    const counts = countTags(videos);
+    const names = findChannelNames(counts);
+    const topics = counts.filter(({ key }) => !names.has(key));
+    const shared = topics.filter(isShared);
+    const rowsOf = (listed: TagCount<RankedVideo>[]): ListRow[] => listed.map((count) => tagRow(count, videos.length));
+    const mix: TrendsRow[] =
+        showsMix && videos.length ? [{ key: 'mix', kind: 'mix', shares: categoryMix(videos) }] : [];
     return {
-        rows: [...shared, ...heading, ...lone],
-        topTags: leadingTagsThatFit([...shared, ...lone].map(({ count }) => count.tag)),
+        rows: [
+            ...rowsOf(shared),
+            ...mix,
+            ...section(headingRow('Used by one channel only'), rowsOf(topics.filter((count) => !isShared(count)))),
+            ...section(
+                headingRow('Channel names', CHANNEL_NAMES_REASON),
+                rowsOf(counts.filter(({ key }) => names.has(key))),
+            ),
+        ],
+        topTags: leadingTagsThatFit(shared.map(({ tag }) => tag)),
     };
 }
 
-export interface ComparedSide {
-    region: string;
-    videos: readonly RankedVideo[];
-}
-
-export interface Comparison {
-    counts: Record<OverlapPart, number>;
-    rows: ListRow[];
-}
-
-const countParts = ({ both, here, there }: Overlap<unknown>): Comparison['counts'] => ({
-    both: both.length,
-    here: here.length,
-    there: there.length,
-});
-
-export function compareVideos(here: ComparedSide, there: ComparedSide, part: OverlapPart): Comparison {
-    const parts = overlap(here.videos, there.videos, ({ videoId }) => videoId);
-    const rows = parts[part].map(({ entry, twin }) =>
-        videoRow(entry, { note: twin && `#${entry.rank} in ${here.region} · #${twin.rank} in ${there.region}` }),
-    );
-    return { counts: countParts(parts), rows };
-}
-
-export function compareTags(
-    here: ComparedSide,
-    there: ComparedSide,
-    part: OverlapPart,
-    openKey: string | undefined,
-): Comparison {
-    const parts = overlap(countTags(here.videos), countTags(there.videos), ({ key }) => key);
-    const twins = new Map(parts.both.map(({ entry, twin }) => [entry.key, twin]));
-    const usageOf = (count: TagCount<RankedVideo>): string => {
-        const twin = twins.get(count.key);
-        return twin
-            ? `${showCountOf(count.videos.length, 'video')} in ${here.region} · ${twin.videos.length} in ${there.region}`
-            : describeUsage(count, (part === 'there' ? there : here).videos.length);
+/** The rising tags, then the most used. Copying takes the rising ones, or the most used until there are any. */
+export function listRisingTags({ days, rising, common }: RisingReport): TagList {
+    const rowOf = (list: string, { tag, byDay, videos }: RisingTag, usage: string): RisingRow => ({
+        key: `${list} ${tagKey(tag)}`,
+        kind: 'rising',
+        tag,
+        usage,
+        points: days.map((day, index) => ({ day, channels: byDay[index] ?? 0 })),
+        videos,
+    });
+    const channels = (entry: RisingTag): string => showCountOf(entry.channels, 'channel');
+    const span = showCountOf(days.length, 'day');
+    return {
+        rows: [
+            ...rising.map((entry) => rowOf('rising', entry, `${channels(entry)}, up from ${entry.channelsBefore}`)),
+            ...section(
+                headingRow('Most used so far'),
+                common.map((entry) => rowOf('common', entry, `${channels(entry)} in ${span}`)),
+            ),
+        ],
+        topTags: leadingTagsThatFit((rising.length ? rising : common).map(({ tag }) => tag)),
     };
-    const shown = parts[part].map(({ entry }) => entry);
-    return { counts: countParts(parts), rows: tagRows(shown, openKey, usageOf) };
 }

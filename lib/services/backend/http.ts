@@ -2,12 +2,13 @@ import { onlineManager } from '@tanstack/react-query';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
 import { REQUEST_TIMEOUT_MS } from '@/config/limits';
+import { loadAxios } from '@/lib/services/backend/loadAxios';
 import { LookupFailure } from '@/lib/services/backend/lookupFailure';
 
 /** Resolves with whatever the server answers, and rejects only when no answer came. */
 export async function send(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
     try {
-        const { default: axios } = await import('axios');
+        const axios = await loadAxios();
         return await axios({ timeout: REQUEST_TIMEOUT_MS, validateStatus: null, ...request });
     } catch (error) {
         if (!onlineManager.isOnline()) throw new LookupFailure('offline');

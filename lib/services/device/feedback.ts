@@ -1,6 +1,7 @@
-import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { AccessibilityInfo, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
+
+import { touch } from '@/lib/services/device/haptics';
 
 /** iOS has no live regions. Elsewhere the message's own `alert` role has it read out. */
 export function announce(message: string): void {
@@ -15,8 +16,10 @@ function toast(type: 'success' | 'info' | 'error', message: string): void {
 export const feedback = {
     done(message: string): void {
         toast('success', message);
-        if (Platform.OS !== 'web') impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+        touch();
     },
+    /** For a success that the screen itself shows. */
+    touch,
     note: (message: string): void => toast('info', message),
     failed: (message: string): void => toast('error', message),
 };

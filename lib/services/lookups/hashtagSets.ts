@@ -12,15 +12,17 @@ export async function buildHashtagSet(api: ResearchApi, keyword: string, before?
 
     const count = HASHTAG_SET_SIZE - unseen.length;
     const more = count ? (await api.hashtags({ keyword, count, exclude: unseen })).tags : [];
-    const found = normaliseHashtags([...unseen, ...more]).slice(0, HASHTAG_SET_SIZE);
-
+    const found = normaliseHashtags([...unseen, ...more]);
+    // The keyword's own hashtag leads every set. With nothing found it leads the padding.
+    const leading = found.length ? normaliseHashtags([keyword, ...found]).slice(0, HASHTAG_SET_SIZE) : [];
+    const padding = padHashtags(keyword, leading);
     return {
         ...source,
         keyword,
-        tags: [...found, ...padHashtags(keyword, found)],
-        foundCount: found.length,
+        tags: [...leading, ...padding],
+        paddingCount: padding.length,
         // Once everything has been shown, the round starts again.
-        shown: unseen.length ? [...new Set([...exclude, ...found])].slice(-HASHTAG_POOL_SIZE) : found,
-        repeated: before && found.every((hashtag) => before.tags.includes(hashtag)),
+        shown: unseen.length ? [...new Set([...exclude, ...leading])].slice(-HASHTAG_POOL_SIZE) : leading,
+        repeated: before && leading.every((hashtag) => before.tags.includes(hashtag)),
     };
 }

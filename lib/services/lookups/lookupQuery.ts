@@ -1,17 +1,15 @@
 import { onlineManager, type QueryFunctionContext } from '@tanstack/react-query';
 
-import { MINUTE_MS } from '@/config/limits';
-import { failureKind } from '@/lib/services/backend/lookupFailure';
+import { failureKind, kindOfCode } from '@/lib/services/backend/lookupFailure';
 import type { LookupSource } from '@/lib/services/lookups/lookupSources';
-import { ageOf, isFresh } from '@/lib/utils/dates';
+import { isFresh, isNewer, isPastRetention } from '@/lib/utils/dates';
+import type { FailureKind } from '@/types/lookup.types';
 import type { FetchedRecord } from '@/types/record.types';
-
-const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 
 export interface Found<T> {
     record?: T;
-    /** The record is older than it should be, and nothing newer has come. */
-    isOutdated: boolean;
+    /** Why the backend had nothing newer. Only its word marks a record as old, since the phone's clock may be wrong. */
+    heldBack?: FailureKind;
 }
 
 export interface LookupQuery<T> {
@@ -20,32 +18,38 @@ export interface LookupQuery<T> {
 }
 
 /**
- * The offline-first rule: show the saved copy at once, then ask the backend if it is stale or the user insists.
- * A failure rejects and leaves the copy as the query's data, unless the backend says that the thing is gone.
+ * The offline-first rule: show the saved copy at once, then ask the backend if the copy is stale or the query has
+ * been invalidated, as it is by Refresh and by a failure. A failure rejects and leaves the copy as the query's data,
+ * unless the backend says that the thing is gone.
  */
-export function lookupQuery<T extends FetchedRecord>(
-    source: LookupSource<T>,
-    key: string,
-    forced = false,
-): LookupQuery<T> {
+export function lookupQuery<T extends FetchedRecord>(source: LookupSource<T>, key: string): LookupQuery<T> {
     const queryKey = ['lookup', source.subject, key];
 
-    async function queryFn({ client }: QueryFunctionContext): Promise<Found<T>> {
-        const saved = await source.copies.read(key);
-        const copy = { record: saved, isOutdated: !!saved && !isFresh(saved.fetchedAt, source.freshForMs) };
-        // A sample is always asked for again, since the backend may have been given a key.
-        const isGoodEnough = !onlineManager.isOnline() || !(copy.isOutdated || saved?.sample);
-        if (saved && isGoodEnough && !forced) return copy;
-        client.setQueryData<Found<T>>(queryKey, (shown) => (saved ? copy : (shown ?? copy)));
+    // A sample is always asked for again, since the backend may have been given a key.
+    const isCurrent = (copy: T): boolean =>
+        isFresh(copy.fetchedAt, source.freshForMs) && !copy.sample && !source.isSuperseded?.(key, copy);
 
+    async function queryFn({ client }: QueryFunctionContext): Promise<Found<T>> {
+        const { isInvalidated, data: shown } = client.getQueryState<Found<T>>(queryKey) ?? {};
+        const mustAsk = isInvalidated || (shown?.heldBack !== undefined && !source.isScarce);
+        const saved = await source.copies.read(key);
+        if (saved && !mustAsk && (isCurrent(saved) || !onlineManager.isOnline())) return { ...shown, record: saved };
+
+        // Where the storage fails, what is on screen is the only copy.
+        const copy = saved ?? (shown?.record && !isPastRetention(shown.record.fetchedAt) ? shown.record : undefined);
+        client.setQueryData<Found<T>>(queryKey, { record: copy });
         try {
-            const record = await source.fetch(key, { saved, forced });
-            void source.copies.save(key, record);
-            return { record, isOutdated: ageOf(record.fetchedAt) > source.backendLifetimeMs + CLOCK_SLACK_MS };
+            const { staleReason, ...fields } = await source.fetch(key);
+            const reply = fields as T;
+            // A backend that falls back on its cache can answer with less than the device already has.
+            const record = staleReason && copy && isNewer(copy, reply) ? copy : reply;
+            // Clearing the cache meanwhile has reset the query, and must not be undone.
+            if (client.getQueryState(queryKey)?.fetchStatus === 'fetching') void source.copies.save(key, record);
+            return { record, heldBack: staleReason ? kindOfCode(staleReason) : undefined };
         } catch (error) {
             if (failureKind(error) === 'notFound') {
                 void source.copies.remove(key);
-                client.setQueryData<Found<T>>(queryKey, { isOutdated: false });
+                client.setQueryData<Found<T>>(queryKey, {});
             }
             throw error;
         }

@@ -1,14 +1,16 @@
-import { BACKEND_LIFETIME_MS, DEVICE_CACHE } from '@/config/limits';
+import { DEVICE_CACHE } from '@/config/limits';
 import { buildHashtagSet } from '@/lib/services/lookups/hashtagSets';
 import type { LookupCache } from '@/lib/stores/lookupCache';
 import type { Copies } from '@/lib/stores/shelf';
-import { trackChart } from '@/lib/utils/movement';
+import { readChartKey } from '@/lib/utils/chartKeys';
+import { isNewer } from '@/lib/utils/dates';
 import type { ChannelLookup } from '@/types/channel.types';
 import type { HashtagSet } from '@/types/hashtags.types';
 import type { KeywordResult } from '@/types/keywords.types';
 import type { LookupSubject } from '@/types/lookup.types';
+import type { RisingReport } from '@/types/rising.types';
 import type { ResearchApi } from '@/types/services.types';
-import type { TrackedChart } from '@/types/trends.types';
+import type { Chart } from '@/types/trends.types';
 import type { VideoLookup } from '@/types/video.types';
 
 export interface LookupSource<T> {
@@ -16,55 +18,73 @@ export interface LookupSource<T> {
     copies: Copies<T>;
     /** How long a copy is shown without asking the backend. */
     freshForMs: number;
-    /** A reply older than this is the backend's own saved copy. */
-    backendLifetimeMs: number;
-    /** A scarce lookup is made only when the user asks, never on reconnecting or reopening. */
+    /** Whether the app has seen something newer than this copy. */
+    isSuperseded?(key: string, copy: T): boolean;
+    /** A scarce lookup reaches the backend only when the user asks. */
     isScarce?: boolean;
-    fetch(key: string, context: { saved?: T; forced: boolean }): Promise<T>;
+    fetch(key: string): Promise<T>;
 }
 
 export interface LookupSources {
     video: LookupSource<VideoLookup>;
-    chart: LookupSource<TrackedChart>;
+    chart: LookupSource<Chart>;
+    rising: LookupSource<RisingReport>;
     channel: LookupSource<ChannelLookup>;
     search: LookupSource<KeywordResult>;
     hashtags: LookupSource<HashtagSet>;
 }
 
-const lifetimesOf = (kind: keyof typeof DEVICE_CACHE): { freshForMs: number; backendLifetimeMs: number } => ({
-    freshForMs: DEVICE_CACHE[kind].freshForMs,
-    backendLifetimeMs: BACKEND_LIFETIME_MS[kind],
-});
+function videoSource(api: ResearchApi, { videos, session }: LookupCache): LookupSource<VideoLookup> {
+    return {
+        subject: 'video',
+        freshForMs: DEVICE_CACHE.video.freshForMs,
+        copies: {
+            ...videos,
+            remove(id) {
+                if (session.getState().openedRow?.videoId === id) session.setState({ openedRow: undefined });
+                return videos.remove(id);
+            },
+        },
+        isSuperseded(id, copy) {
+            const { openedRow } = session.getState();
+            return openedRow?.videoId === id && isNewer(openedRow, copy);
+        },
+        fetch: (id) => api.video(id),
+    };
+}
 
 export const createLookupSources = (api: ResearchApi, cache: LookupCache): LookupSources => ({
-    video: { subject: 'video', copies: cache.videos, ...lifetimesOf('video'), fetch: (id) => api.video(id) },
+    video: videoSource(api, cache),
     channel: {
         subject: 'channel',
         copies: cache.channels,
-        ...lifetimesOf('channel'),
+        freshForMs: DEVICE_CACHE.channel.freshForMs,
         fetch: (key) => api.channel(key),
     },
     chart: {
         subject: 'chart',
         copies: cache.charts,
-        ...lifetimesOf('chart'),
-        async fetch(key, { saved }) {
-            const [region = key, category] = key.split('/');
-            return trackChart(saved, await api.trends(region, category));
-        },
+        freshForMs: DEVICE_CACHE.chart.freshForMs,
+        fetch: (key) => api.trends(...readChartKey(key)),
+    },
+    rising: {
+        subject: 'rising',
+        copies: cache.rising,
+        freshForMs: DEVICE_CACHE.rising.freshForMs,
+        fetch: (key) => api.rising(...readChartKey(key)),
     },
     search: {
         subject: 'search',
         copies: cache.searches,
-        ...lifetimesOf('search'),
+        freshForMs: DEVICE_CACHE.search.freshForMs,
         isScarce: true,
         fetch: (term) => api.suggest(term),
     },
     hashtags: {
         subject: 'hashtags',
         copies: cache.hashtags,
-        ...lifetimesOf('search'),
+        freshForMs: DEVICE_CACHE.search.freshForMs,
         isScarce: true,
-        fetch: (keyword, { saved, forced }) => buildHashtagSet(api, keyword, forced ? saved : undefined),
+        fetch: (keyword) => buildHashtagSet(api, keyword),
     },
 });

@@ -1,28 +1,30 @@
-import { pictureExport } from '@/lib/services/pictures/pictureExport';
+import type { AdPacing } from '@/lib/services/ads/adPacing';
 import { playRewardedAd } from '@/lib/services/ads/rewardedAd';
+import { pictureExport } from '@/lib/services/pictures/pictureExport';
 import type { PictureFile } from '@/types/pictures.types';
-import type { AdService, Analytics, RewardPurse } from '@/types/services.types';
+import type { AdService, RewardPurse } from '@/types/services.types';
 
 export type SaveOutcome =
     { kind: 'saved'; message: string } | { kind: 'skipped' | 'unavailable' | 'denied' | 'failed' };
 
-/** Ad, reward, permission, save. Only a save that succeeds spends the reward. */
+async function saveWithPermission(picture: PictureFile): Promise<SaveOutcome> {
+    if (!(await pictureExport.requestPermission())) return { kind: 'denied' };
+    return { kind: 'saved', message: await pictureExport.save(picture) };
+}
+
+/** Ad, reward, permission, save. A save holds its reward while it runs, and gives it back unless it succeeds. */
 export async function saveThumbnail(
     picture: PictureFile,
-    { ads, analytics, purse }: { ads: AdService; analytics: Analytics; purse: RewardPurse },
+    { ads, adPacing, purse }: { ads: AdService; adPacing: AdPacing; purse: RewardPurse },
 ): Promise<SaveOutcome> {
-    try {
-        if (!purse.hasReward) {
-            const outcome = await playRewardedAd(ads, () => analytics.track({ name: 'ad_shown', format: 'rewarded' }));
-            if (outcome !== 'earned') return { kind: outcome };
-            purse.hasReward = true;
-        }
-        if (!(await pictureExport.requestPermission())) return { kind: 'denied' };
-        const message = await pictureExport.save(picture);
-        purse.hasReward = false;
-        analytics.track({ name: 'thumbnail_saved' });
-        return { kind: 'saved', message };
-    } catch {
-        return { kind: 'failed' };
+    if (purse.hasReward) purse.hasReward = false;
+    else {
+        const watched = await playRewardedAd(ads, () => adPacing.noteAd('rewarded')).catch(
+            () => 'unavailable' as const,
+        );
+        if (watched !== 'earned') return { kind: watched };
     }
+    const outcome = await saveWithPermission(picture).catch((): SaveOutcome => ({ kind: 'failed' }));
+    if (outcome.kind !== 'saved') purse.hasReward = true;
+    return outcome;
 }

@@ -1,0 +1,38 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { GlyphName } from '@/components/ui/Glyph';
+import LabelButton from '@/components/ui/LabelButton';
+import Notice from '@/components/ui/Notice';
+import { SECOND_MS } from '@/config/limits';
+
+const LINGER_MS = 1.5 * SECOND_MS;
+
+interface UndoBarProps {
+    icon: GlyphName;
+    /** What can be undone, if anything. */
+    description?: string;
+    onUndo: () => void;
+}
+
+/** Its room stays empty for a moment after it goes, so that a tap that comes too late lands on nothing. */
+export default function UndoBar({ icon, description, onUndo }: UndoBarProps): ReactNode {
+    const [height, setHeight] = useState(0);
+    useEffect(() => {
+        const timer = !description && height ? setTimeout(() => setHeight(0), LINGER_MS) : undefined;
+        return () => clearTimeout(timer);
+    }, [description, height]);
+
+    if (!description) return <View key="room" style={{ height }} />;
+    return (
+        <View
+            key="bar"
+            className="w-full max-w-2xl self-center px-4 py-2"
+            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        >
+            <Notice icon={icon} title={description}>
+                <LabelButton kind="link" label="Undo" onPress={onUndo} />
+            </Notice>
+        </View>
+    );
+}

@@ -1,0 +1,47 @@
+import { useToolkit } from '@/context/toolkit';
+import { useMyTagsChange, type ChangeOutcome } from '@/hooks/myTags/useMyTagsChange';
+import { feedback } from '@/lib/services/device/feedback';
+import { showCountOf } from '@/lib/utils/figures';
+import { withChoices, withVideos } from '@/lib/utils/myTagsChanges';
+import type { VideoPreview } from '@/types/video.types';
+
+/** Each can be undone for a while, and resolves with whether the list now holds what was added. */
+export interface AddToMyTags {
+    addVideos: (videos: readonly VideoPreview[]) => Promise<boolean>;
+    addTrendingTag: (tag: string, datedAt: string) => Promise<boolean>;
+    addTypedTags: (tags: readonly string[]) => Promise<boolean>;
+}
+
+export function useAddToMyTags(): AddToMyTags {
+    const { analytics } = useToolkit();
+    const change = useMyTagsChange();
+
+    function report(outcome: ChangeOutcome): boolean {
+        if (outcome === 'same') feedback.note('Already in My tags');
+        if (outcome === 'changed') {
+            feedback.touch();
+            analytics.track({ name: 'tags_added' });
+        }
+        return outcome !== 'refused';
+    }
+
+    function addTags(tags: readonly string[], origin: 'typed' | 'trends', datedAt: string): Promise<boolean> {
+        const choices = tags.map((tag) => ({ tag, isTicked: true, origin, datedAt }));
+        const what = tags.length === 1 ? `“${tags[0]}”` : showCountOf(tags.length, 'tag');
+        return change(
+            (list) => withChoices(list, choices),
+            () => `Added ${what} to My tags`,
+        ).then(report);
+    }
+
+    return {
+        addVideos: (videos) =>
+            change(
+                (list) => withVideos(list, videos),
+                (before, after) =>
+                    `Added ${showCountOf(after.videos.length - before.videos.length, 'video')} to My tags`,
+            ).then(report),
+        addTrendingTag: (tag, datedAt) => addTags([tag], 'trends', datedAt),
+        addTypedTags: (tags) => addTags(tags, 'typed', new Date().toISOString()),
+    };
+}

@@ -1,0 +1,3 @@
+import axios, { type AxiosStatic } from 'axios';
+
+export const loadAxios = async (): Promise<AxiosStatic> => axios;

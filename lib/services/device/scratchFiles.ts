@@ -1,0 +1,14 @@
+import { File, Paths } from 'expo-file-system';
+
+// The cache folder also holds other libraries' files.
+const OUR_FILES = /^(thumbnail|estimates)-/;
+
+/** A file that exists only to be handed to Photos or to another app. */
+export const scratchFile = (name: string): File => new File(Paths.cache, name);
+
+export async function discardScratchFiles(olderThanMs = -Infinity): Promise<void> {
+    for (const entry of Paths.cache.list()) {
+        const isOurs = entry instanceof File && OUR_FILES.test(entry.name);
+        if (isOurs && Date.now() - (entry.lastModified ?? 0) > olderThanMs) entry.delete();
+    }
+}

@@ -1,0 +1,26 @@
+// Metro ships all that a library's index re-exports. These parts are never called, so they are bundled empty.
+// The phone tests resolve modules through this table too, and fail if the app comes to need one.
+const LEFT_OUT = {
+    zod: [
+        'v4/locales/index',
+        'v4/core/compile',
+        'v4/core/serialize',
+        'v4/classic/deserialize',
+        'v4/classic/from-json-schema',
+        'v4/core/json-schema-processors',
+    ],
+    'react-native-reanimated': [
+        'src/layoutReanimation/defaultAnimations/index',
+        'src/layoutReanimation/defaultTransitions/index',
+        'src/screenTransition/index',
+    ],
+    'react-native-gesture-handler': ['src/v3/components/index', 'src/components/Pressable/index'],
+    'react-native-svg': ['src/xml'],
+};
+
+const LEFT_OUT_PATHS = Object.entries(LEFT_OUT).flatMap(([name, files]) => files.map((file) => `${name}/${file}`));
+
+/** Whether a resolved file is one of them, in any of its module formats. */
+const isLeftOut = (path) => LEFT_OUT_PATHS.includes(/.*node_modules\/(.+)\.\w+$/.exec(path.replaceAll('\\', '/'))?.[1]);
+
+module.exports = { LEFT_OUT_PATHS, isLeftOut };

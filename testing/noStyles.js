@@ -1,1 +1,0 @@
-// Stands in for the stylesheet, which only Metro compiles.
