@@ -16,16 +16,22 @@ test('draws on titles, descriptions and tags, each hashtag once', () => {
         description: '＃将棋 example.test/page#part',
         tags: ['End Game', 'blitz'],
     };
-    expect(rankHashtags('chess', [video('North', parts)])).toEqual(['#blitz', '#将棋', '#endgame']);
+    expect(rankHashtags('chess', [video('North', parts)])).toEqual(['#chess', '#blitz', '#将棋', '#endgame']);
 });
 
-test('puts what channels share first, and their own names last', () => {
+test('puts what channels share first, and leaves their own names out', () => {
     const videos = [
         ...Array(5).fill(video('Knight School', { tags: ['knight school', 'daily'] })),
         video('North', { tags: ['once', 'tactics'] }),
         video('South', { tags: ['Tactics'] }),
     ];
-    expect(rankHashtags('chess', videos)).toEqual(['#tactics', '#daily', '#once', '#knightschool']);
+    expect(rankHashtags('chess', videos)).toEqual(['#chess', '#tactics', '#daily', '#once']);
+});
+
+test('puts the keyword’s own hashtag first and once, however little it is used', () => {
+    const videos = ['North', 'South'].map((channel) => video(channel, { tags: ['tactics'] }));
+    videos.push(video('West', { tags: ['Speed Chess'] }));
+    expect(rankHashtags('speed chess', videos)).toEqual(['#speedchess', '#tactics']);
 });
 
 test('caps the pool', () => {

@@ -27,8 +27,40 @@ test('leaves out the term, stray words and what only one video says', () => {
 
 test('leaves out channel names, unless the term is one', () => {
     const tags = ['knight school', 'rook chess', 'chess lessons'];
-    const videos = ['Knight School', 'Rook', 'Chess'].map((channel) => video(channel, tags));
+    const videos = ['Knight School', 'Rook'].map((channel) => video(channel, tags));
     expect(suggestKeywords('chess', videos)).toEqual(['chess lessons']);
+    expect(suggestKeywords('rook', videos)).toEqual(['rook chess', 'chess lessons']);
+});
+
+test('does not take a name for a topic because other channels mention it', () => {
+    const videos = [video('Rook', ['rook', 'rook chess']), ...onChannels(2, ['rook chess', 'chess lessons'])];
+    expect(suggestKeywords('chess', videos)).toEqual(['chess lessons']);
+});
+
+test.each([
+    ['a long copied title', 'iron man', 'Hulk rescue Batman vs Iron Man vs Venom funny game show'],
+    ['a long title in Arabic', 'باتمان', 'الرجل العنكبوت انقاذ باتمان سباق سيارات'],
+    ['a title with numbers', 'fortnite', 'Fortnite chapter 7 season'],
+])('gives no scraps of %s', (_, term, title) => {
+    expect(suggestKeywords(term, onChannels(3, [], title))).toEqual([]);
+});
+
+test('keeps "vs" between two sides, and never at an edge', () => {
+    const videos = [...onChannels(3, ['noob vs', 'vs bots'], 'Noob vs pro'), ...onChannels(2, [], 'Iron Man vs')];
+    expect(suggestKeywords('chess', videos)).toEqual(['noob vs pro', 'iron man']);
+});
+
+test.each([
+    ['Russian', 'шахматы', ['в шахматы', 'только'], 'Это быстрый мат для всех', 'быстрый мат'],
+    ['Arabic', 'شطرنج', ['في الشطرنج', 'هذا'], 'هذا افتتاح قوي مع', 'افتتاح قوي'],
+    ['Turkish', 'satranç', ['satranç için', 'NASIL'], 'Bu hızlı açılış NASIL', 'hızlı açılış'],
+])('knows the stop words of %s', (_, term, tags, title, phrase) => {
+    expect(suggestKeywords(term, onChannels(2, tags, title))).toEqual([phrase]);
+});
+
+test('shows a tag in its own letters, however it is matched', () => {
+    const videos = [video('North', ['Yeni Şarkı', 'große Straße']), video('South', ['YENİ ŞARKI', 'GROSSE STRASSE'])];
+    expect(suggestKeywords('şarkı', videos)).toEqual(['yeni şarkı', 'große straße']);
 });
 
 test('keeps one of each set of near-duplicates', () => {

@@ -146,7 +146,7 @@ export const KITCHEN_CHANNELS: ChannelSeed[] = [
                 'Banana Bread with What You Already Have',
                 '6:18',
                 845200,
-                'banana bread, baking, easy baking, budget baking, healthy baking, baking recipes, muffins',
+                'banana bread, baking, easy baking, budget baking, healthy baking, baking recipes, muffins, quick bread',
             ],
             [
                 'Vegan Brownies in 20 Minutes',
