@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { HASHTAG_POOL_SIZE, HASHTAG_SET_SIZE } from '@/config/limits';
+import { HASHTAG_POOL_SIZE, HASHTAG_SET_SIZE, MAX_RAW_WORD_LENGTH } from '@/config/limits';
 import { CHARTED_CATEGORIES } from '@/data/categories';
 import { parseChannelInput } from '@/lib/utils/channelInput';
 import { hasChart } from '@/lib/utils/regions';
@@ -42,7 +42,10 @@ export const hashtagsBody = z.object(
     {
         keyword: judgedBy(parseHashtagKeyword),
         count: z.int(COUNT_RULE).min(1, COUNT_RULE).max(HASHTAG_SET_SIZE, COUNT_RULE),
-        exclude: z.array(z.string(EXCLUDE_RULE), EXCLUDE_RULE).max(HASHTAG_POOL_SIZE, EXCLUDE_RULE).default([]),
+        exclude: z
+            .array(z.string(EXCLUDE_RULE).max(MAX_RAW_WORD_LENGTH, EXCLUDE_RULE), EXCLUDE_RULE)
+            .max(HASHTAG_POOL_SIZE, EXCLUDE_RULE)
+            .default([]),
     },
     'Send a JSON object with keyword and count.',
 );

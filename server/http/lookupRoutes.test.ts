@@ -1,4 +1,5 @@
-import { findVideo } from '@/server/sample/queries';
+import { MAX_RAW_WORD_LENGTH } from '@/config/limits';
+import { findVideo, searchVideos } from '@/server/sample/queries';
 import { setUpRig, START_TIME } from '@/server/testing/rig';
 import { syntheticId } from '@/server/testing/syntheticVideos';
 import { channelLookupSchema } from '@/types/channel.types';
@@ -128,6 +129,29 @@ describe('/suggest and /hashtags', () => {
         expect(rig.spent()).toEqual({ units: 1, searches: 1 });
     });
 
+    test('say how many videos they drew on, and ask for the US ranking', async () => {
+        expect((await backend.get('/suggest?term=baking')).body.videoCount).toBe(searchVideos('baking').length);
+        expect(rig.fake.calls()[0].query.get('regionCode')).toBe('US');
+    });
+
+    test('put the keyword’s own hashtag first, unless it is excluded', async () => {
+        const request = { keyword: 'bread sourdough', count: 3 };
+        const { tags } = (await backend.post('/hashtags', request)).body;
+        const rest = (await backend.post('/hashtags', { ...request, exclude: ['#breadsourdough'] })).body.tags;
+        expect(tags).toEqual(['#breadsourdough', ...rest.slice(0, 2)]);
+    });
+
+    test.each([
+        ['among videos', [{ id: { videoId: 'sampleBread' } }], ['sampleBread']],
+        ['alone', [], []],
+    ])('skip a channel and a playlist %s in a search', async (_, videos, rankingVideoIds) => {
+        const items = [{ id: { channelId: 'UC1' } }, ...videos, { id: { playlistId: 'PL1' } }];
+        rig.fake.set({
+            rewrite: (answer, { method }) => (method === 'search' ? { ...answer, body: { items } } : answer),
+        });
+        expect((await backend.get('/suggest?term=baking')).body).toMatchObject({ rankingVideoIds });
+    });
+
     test('spend no unit on an empty search', async () => {
         expect((await backend.get('/suggest?term=zzzz')).body).toMatchObject({ suggestions: [], videos: [] });
         expect((await backend.post('/hashtags', { keyword: 'zzzz', count: 50 })).body.tags).toEqual([]);
@@ -172,5 +196,25 @@ describe('bad input spends nothing', () => {
         ['malformed JSON', '{"keyword":'],
     ])('POST /hashtags with %s', async (_, body) => {
         expect((await backend.post('/hashtags', body)).outcome).toBe('400 bad_input');
+    });
+});
+
+describe('a run of combining marks is refused before it is normalised', () => {
+    const marks = (count) => `a${'\u0301\u0323'.repeat(count / 2)}`;
+
+    test.each([
+        ['keyword', () => backend.post('/hashtags', { keyword: marks(60_000), count: 5 })],
+        ['exclude', () => backend.post('/hashtags', { keyword: 'baking', count: 5, exclude: [marks(60_000)] })],
+        ['term', () => backend.get(`/suggest?term=${marks(2000)}`)],
+        ['q', () => backend.get(`/channel?q=${marks(2000)}`)],
+        ['q', () => backend.get(`/channel?q=youtube.com/@${marks(2000)}`)],
+        ['id', () => backend.get(`/video?id=${marks(2000)}`)],
+        ['region', () => backend.get(`/trends?region=${marks(2000)}`)],
+    ])('in %s', async (_, ask) => {
+        const normalise = jest.spyOn(String.prototype, 'normalize');
+        const { outcome } = await ask();
+        const lengths = normalise.mock.contexts.map(({ length }) => length);
+        normalise.mockRestore();
+        expect([outcome, lengths.filter((length) => length > MAX_RAW_WORD_LENGTH)]).toEqual(['400 bad_input', []]);
     });
 });

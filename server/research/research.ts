@@ -70,6 +70,7 @@ export function createResearch({ source, caches, allowances, timeoutMs }: Resear
             suggestions: suggestKeywords(term, videos),
             rankingVideoIds: ranking.map(({ videoId }) => videoId),
             videos: ranking,
+            videoCount: videos.length,
             hashtags: rankHashtags(term, videos),
             ...stamp,
         };

@@ -67,7 +67,7 @@ export function createGoogleApi({ key, rootUrl, log }: GoogleApiOptions): DataAp
         async search(term, signal) {
             // A search gives only IDs, so it would be wasted without a unit to read them with.
             breakers.units.check();
-            const query = { q: term, part: ['snippet'], type: ['video'], maxResults: IDS_PER_CALL };
+            const query = { q: term, part: ['snippet'], type: ['video'], regionCode: 'US', maxResults: IDS_PER_CALL };
             return call('searches', signal, (options) => api.search.list(query, options));
         },
     };

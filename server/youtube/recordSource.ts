@@ -91,7 +91,7 @@ export function createRecordSource({ api, sample, log }: { api: DataApi; sample:
 
         async search(term, signal) {
             const rows = readRows(await api.search(term, signal), searchHitSchema);
-            return { videoIds: [...new Set(rows.map(({ item }) => item.id.videoId))], ...stampNow() };
+            return { videoIds: [...new Set(rows.flatMap(({ item }) => item))], ...stampNow() };
         },
     };
 }

@@ -32,7 +32,13 @@ export const listSchema = z.union([
 
 export const identifiedSchema = z.object({ id: z.string() });
 
-export const searchHitSchema = z.object({ id: z.object({ videoId: z.string().refine(isVideoId) }) });
+/** A search for videos can still bring channels and playlists, which stand for no video. */
+export const searchHitSchema = z.union([
+    z.object({ id: z.object({ videoId: z.string().refine(isVideoId) }) }).transform(({ id }) => [id.videoId]),
+    z
+        .object({ id: z.union([z.object({ channelId: z.string() }), z.object({ playlistId: z.string() })]) })
+        .transform((): string[] => []),
+]);
 
 export const videoResourceSchema = identifiedSchema.extend({
     snippet: z.object({
