@@ -1,25 +1,31 @@
-import { spawn } from 'node:child_process';
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 
 import { runExpo } from '@/scripts/runExpo';
+import type { Listening } from '@/server/main';
+
+const EVERY_INTERFACE = '0.0.0.0';
 
 /** Runs the backend for as long as this process lives. If it cannot start, it says why itself and ends this one. */
-async function runBackend(): Promise<string> {
-    const backend = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
-        stdio: ['ignore', 'pipe', 'inherit'],
-        // Every interface, so that a phone on the same network reaches it.
-        env: { ...process.env, HOST: process.env.HOST?.trim() || '0.0.0.0' },
+async function runBackend(): Promise<number> {
+    const host = process.env.HOST?.trim() || EVERY_INTERFACE;
+    const backend = fork('server/main.ts', {
+        execArgv: ['--import', 'tsx'],
+        // Its own greeting offers its address as the app's, but here Expo serves the app.
+        stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+        env: { ...process.env, HOST: host },
     });
     process.once('exit', () => backend.kill());
     backend.once('exit', (code) => process.exit(code ?? 1));
 
-    const greeting = String(await once(backend.stdout, 'data'));
-    backend.stdout.pipe(process.stdout);
-    // Its greeting offers the address as the app's, but here Expo serves the app.
-    const [, port, source] = /:(\d+) and serves (.+)/.exec(greeting) ?? [];
-    if (!port) throw new Error(`The backend did not name its port: ${greeting}`);
-    console.log(`The backend is on port ${port} and serves ${source}`);
+    const [{ port, source }] = (await once(backend, 'message')) as [Listening];
+    console.log(`The backend is on port ${port} and serves ${source}.`);
+    console.log(
+        host === EVERY_INTERFACE
+            ? 'It listens on the network, so your phone and anyone else there can use it. HOST=127.0.0.1 keeps it private.'
+            : `It listens on ${host}, as HOST says.`,
+    );
     return port;
 }
 
@@ -29,7 +35,7 @@ async function start(): Promise<void> {
 
     if (existsSync('.env')) process.loadEnvFile();
     const port = await runBackend();
-    await runExpo(['start', ...process.argv.slice(2)], { EXPO_PUBLIC_DEV_BACKEND_PORT: port });
+    await runExpo(['start', ...process.argv.slice(2)], { EXPO_PUBLIC_DEV_BACKEND_PORT: String(port) });
 }
 
 start().then(

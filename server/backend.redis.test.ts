@@ -1,4 +1,5 @@
 import { Redis } from 'ioredis';
+import { readdirSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { HOUR_MS, RETENTION_MS } from '@/config/limits';
@@ -8,7 +9,8 @@ import { syntheticId } from '@/server/testing/syntheticVideos';
 
 const rig = setUpRig();
 const [VIDEO, CHANNEL, CHART, SUGGEST] = LOOKUPS;
-const VIDEO_KEY = 'creator-toolkit:video:sampleBread';
+// With budgets this small, the first call spends half of them.
+const SMALL_KEY = { dailyUnits: 2, dailySearches: 2 };
 let server;
 
 beforeEach(async () => {
@@ -48,7 +50,7 @@ test.each([
     ['clientRequestsPerMinute', VIDEO, VIDEO, '429 too_fast'],
     ['chartUnitsPerDay', CHART, '/trends?region=US', '429 quota_spent'],
 ])('they share %s', async (limit, first, second, outcome) => {
-    const [one, other] = await startTwo({ limits: { [limit]: 1 } });
+    const [one, other] = await startTwo({ limits: { ...SMALL_KEY, [limit]: 1 } });
     expect([(await one.get(first)).outcome, (await other.get(second)).outcome]).toEqual(['200', outcome]);
 });
 
@@ -79,11 +81,46 @@ test('every key expires within 30 days', async () => {
     expect(lives.filter((life) => life <= 0 || life > RETENTION_MS)).toEqual([]);
 });
 
-test('a value that cannot be read is replaced', async () => {
-    await inRedis((redis) => redis.set(VIDEO_KEY, '{"json":'));
-    const [one] = await startTwo();
-    expect((await getAndShare(one, VIDEO)).outcome).toBe('200');
-    expect(await inRedis((redis) => redis.get(VIDEO_KEY))).toContain('Sourdough');
+test.each([
+    ['is cut off', (text) => text.slice(0, 20)],
+    ['is no video', (text) => text.replace('"tags":', '"labels":')],
+])('a value that %s is replaced, not served', async (_, spoil) => {
+    const [one, other] = await startTwo();
+    const { body } = await getAndShare(one, VIDEO);
+    const [key] = await inRedis((redis) => redis.keys('*:video:sampleBread'));
+    const sound = await inRedis((redis) => redis.get(key));
+    await inRedis((redis) => redis.set(key, spoil(sound)));
+    expect([(await getAndShare(other, VIDEO)).body, rig.spent().units]).toEqual([body, 2]);
+    expect(await inRedis((redis) => redis.get(key))).toBe(sound);
+});
+
+test('one backend’s spending paces the other', async () => {
+    const [one, other] = await startTwo({ dailyUnits: 4 });
+    await getAndShare(other, VIDEO);
+    for (const path of [CHANNEL, CHART]) await getAndShare(one, path);
+    rig.moveClock(HOUR_MS);
+    expect((await other.get(VIDEO)).body.staleReason).toBe('paced');
+});
+
+test('a burst of searches from one address stops at half of the key’s', async () => {
+    const backends = await startTwo({ limits: { dailySearches: 10, clientSearchesPerDay: 1 } });
+    await Promise.all(Array.from({ length: 30 }, (_, serial) => backends[serial % 2].get(`/suggest?term=no${serial}`)));
+    expect(rig.spent().searches).toBeLessThanOrEqual(5);
+});
+
+test('a client is in Redis only as a hash, until the day ends, and the folder is not used', async () => {
+    const [one] = await startTwo({ dataDir: rig.folder });
+    await one.get(VIDEO, '192.0.2.77');
+    const keys = await inRedis((redis) => redis.keys('*'));
+    const clientCounts = keys.filter((key) => key.includes(':units:'));
+    expect([keys.join().includes('192.0.2'), clientCounts.length, readdirSync(rig.folder)]).toEqual([false, 1, []]);
+    expect(await inRedis((redis) => redis.pttl(clientCounts[0]))).toBeLessThanOrEqual(12 * HOUR_MS);
+});
+
+test('records belong to the API that they came from', async () => {
+    await getAndShare((await startTwo())[0], VIDEO);
+    const elsewhere = await rig.start({ redisUrl: server.url, youtubeApiUrl: `${rig.fake.url}/other` });
+    expect((await elsewhere.get(VIDEO)).outcome).toBe('502 youtube_unavailable');
 });
 
 test('sample records never reach Redis', async () => {
@@ -99,7 +136,7 @@ test.each([
     ['hangs', 'after', 'freeze', 'thaw'],
 ])('when Redis %s, lookups and limits go on, and sharing resumes', async (_, when, fail, recover) => {
     if (when === 'before') await server[fail]();
-    const [one, other] = await startTwo({ limits: { clientSearchesPerDay: 1 } });
+    const [one, other] = await startTwo({ limits: { ...SMALL_KEY, clientSearchesPerDay: 1 } });
     if (when === 'after') await server[fail]();
 
     for (const path of LOOKUPS) expect((await one.get(path)).outcome).toBe('200');

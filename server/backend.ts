@@ -1,17 +1,23 @@
 import type { AddressInfo } from 'node:net';
 
-import { DEFAULT_PORT, SECOND_MS } from '@/config/limits';
+import { DEFAULT_PORT, MINUTE_MS, SECOND_MS } from '@/config/limits';
 import { createCaches } from '@/server/cache/caches';
+import { repeat } from '@/server/clock';
 import { createApp } from '@/server/http/app';
-import { BACKEND_LIMITS, type BackendLimits } from '@/server/limits';
+import { limitsFor, type BackendLimits } from '@/server/limits';
 import { logToConsole, withoutRepeats, type Log } from '@/server/log';
-import { createAllowances, UNLIMITED } from '@/server/quota/allowances';
+import { createAllowances } from '@/server/quota/allowances';
+import { clientNames } from '@/server/quota/clientKey';
+import { createLedger } from '@/server/quota/ledger';
+import { createPacing } from '@/server/quota/pacing';
 import { createRateLimit } from '@/server/quota/rateLimit';
 import { connectRedis } from '@/server/redis';
 import { createResearch } from '@/server/research/research';
 import { sampleApi } from '@/server/sample/sampleApi';
 import type { BackendSettings } from '@/server/settings';
-import { createGoogleApi } from '@/server/youtube/googleApi';
+import { sourceOf } from '@/server/store/format';
+import { openStores } from '@/server/store/openStores';
+import { createGoogleApi, GOOGLE_API_URL } from '@/server/youtube/googleApi';
 import { createRecordSource } from '@/server/youtube/recordSource';
 
 export interface BackendOptions extends BackendSettings {
@@ -23,42 +29,63 @@ export interface BackendOptions extends BackendSettings {
 
 export interface Backend {
     url: string;
+    port: number;
     close(): Promise<void>;
 }
 
 const SHUTDOWN_GRACE_MS = 2 * SECOND_MS;
+const SAMPLE_BUDGETS = { dailyUnits: Infinity, dailySearches: Infinity };
 
 export async function startBackend(options: BackendOptions): Promise<Backend> {
-    const { youtubeApiKey: key, port = DEFAULT_PORT, host = '127.0.0.1', clientLimits = true } = options;
-    const limits = { ...BACKEND_LIMITS, ...options.limits };
-    const log = withoutRepeats(options.log ?? logToConsole);
+    const { youtubeApiKey: key, youtubeApiUrl: rootUrl = GOOGLE_API_URL } = options;
+    const { port = DEFAULT_PORT, host = '127.0.0.1', clientLimits = true } = options;
     const sample = !key;
+    const limits = { ...limitsFor(sample ? SAMPLE_BUDGETS : options), ...options.limits };
+    const log = withoutRepeats(options.log ?? logToConsole);
+    const api = key ? createGoogleApi({ key, rootUrl, log }) : sampleApi;
 
-    // Sample records stay out of Redis, where a backend with a key would take them for real.
-    const redis = key && options.redisUrl ? await connectRedis(options.redisUrl, log) : undefined;
-    const caches = createCaches(redis);
-    const api = key ? createGoogleApi({ key, rootUrl: options.youtubeApiUrl, log }) : sampleApi;
+    // Sample records are never stored, since a backend with a key would take them for real.
+    const { redisUrl, dataDir }: BackendSettings = sample ? {} : options;
+    const redis = redisUrl ? await connectRedis(redisUrl, log) : undefined;
+    const { store } = openStores({ source: sourceOf(rootUrl), redis, dataDir, log });
+    await store.sweep();
+
+    const ledger = createLedger(store);
+    const pacing = createPacing(ledger, limits);
+    const caches = createCaches(store, pacing);
+    const nameClient = clientLimits ? clientNames(key ?? '') : undefined;
     const research = createResearch({
         source: createRecordSource({ api, sample, log }),
         caches,
-        allowances: sample ? UNLIMITED : createAllowances({ limits, clientLimits, redis }),
+        allowances: createAllowances({ ledger, limits, nameClient }),
         timeoutMs: limits.youtubeTimeoutMs,
     });
+    const otherUrls = [options.youtubeApiUrl, options.publicUrl].flatMap((url) => url ?? []);
     const app = createApp({
         research,
         sample,
         log,
-        rateLimit: clientLimits ? createRateLimit(limits.clientRequestsPerMinute, redis) : undefined,
+        rateLimit: nameClient && createRateLimit(limits.clientRequestsPerMinute, nameClient, redis),
         trustProxy: options.trustProxy,
-        webRoot: options.webRoot,
+        webBuild: options.webRoot ? { root: options.webRoot, otherUrls } : undefined,
     });
 
+    async function sweep(): Promise<void> {
+        Object.values(caches).forEach((cache) => cache.sweep());
+        await store.sweep();
+    }
+    const onError = (error: Error): void => log(`Regular work failed: ${error.message}`);
+    const stops = [sweep].map((job) => repeat(job, { everyMs: MINUTE_MS, checkMs: limits.clockCheckMs, onError }));
+
     async function close(): Promise<void> {
-        const cutOff = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-        await app.close();
+        const cutOff = setTimeout(() => {
+            app.server.closeAllConnections();
+            void api.close?.();
+        }, SHUTDOWN_GRACE_MS);
+        await Promise.all([app.close(), ...stops.map((stop) => stop())]);
         clearTimeout(cutOff);
-        Object.values(caches).forEach((cache) => cache.close());
-        redis?.disconnect();
+        await api.close?.();
+        store.close();
     }
 
     try {
@@ -67,6 +94,6 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
         await close();
         throw error;
     }
-    const hostname = host.includes(':') ? `[${host}]` : host;
-    return { url: `http://${hostname}:${(app.server.address() as AddressInfo).port}`, close };
+    const address = app.server.address() as AddressInfo;
+    return { url: `http://${host.includes(':') ? `[${host}]` : host}:${address.port}`, port: address.port, close };
 }

@@ -21,6 +21,8 @@ interface FailureDetails {
     message?: string;
     status?: number;
     retryAfterMs?: number;
+    /** The call spent no quota: a budget refused it, or it never left for YouTube. */
+    costless?: boolean;
 }
 
 /** An error that is safe to send: its words are always ours, never Google's or a library's. */
@@ -28,12 +30,14 @@ export class Failure extends Error {
     readonly code: ErrorCode;
     readonly status: number;
     readonly retryAfterMs?: number;
+    readonly costless: boolean;
 
     constructor(code: ErrorCode, details: FailureDetails = {}) {
         super(details.message ?? REPLIES[code].message);
         this.code = code;
         this.status = details.status ?? REPLIES[code].status;
         this.retryAfterMs = details.retryAfterMs;
+        this.costless = details.costless ?? false;
     }
 
     get body(): string {

@@ -13,6 +13,10 @@ test('reads every setting', () => {
         CLIENT_LIMITS: 'OFF',
         TRUST_PROXY: 'loopback, 10.0.0.0/8,::1',
         REDIS_URL: 'redis://127.0.0.1:6379',
+        DATA_DIR: '/var/lib/toolkit',
+        DAILY_UNITS: '50000',
+        DAILY_SEARCHES: '500',
+        EXPO_PUBLIC_BACKEND_URL: 'https://toolkit.example',
     });
     expect(value).toEqual({
         youtubeApiKey: 'key',
@@ -22,6 +26,10 @@ test('reads every setting', () => {
         clientLimits: false,
         trustProxy: ['loopback', '10.0.0.0/8', '::1'],
         redisUrl: 'redis://127.0.0.1:6379',
+        dataDir: '/var/lib/toolkit',
+        dailyUnits: 50_000,
+        dailySearches: 500,
+        publicUrl: 'https://toolkit.example',
     });
 });
 
@@ -31,6 +39,8 @@ test.each([
     ['PORT', '80a'],
     ['PORT', '70000'],
     ['CLIENT_LIMITS', 'maybe'],
+    ['DAILY_UNITS', '10,000'],
+    ['DAILY_SEARCHES', '0'],
     ['TRUST_PROXY', 'true'],
     ['TRUST_PROXY', '0.0.0.0/0'],
     ['REDIS_URL', 'http://user:secret@localhost'],

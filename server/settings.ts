@@ -11,7 +11,13 @@ export interface BackendSettings {
     host?: string;
     clientLimits?: boolean;
     trustProxy?: string[];
+    /** Without a folder or Redis, everything is kept in memory. */
+    dataDir?: string;
     redisUrl?: string;
+    dailyUnits?: number;
+    dailySearches?: number;
+    /** The backend that the app was built to call, where that is not the page's own. */
+    publicUrl?: string;
 }
 
 const proxySchema = z.union([
@@ -24,17 +30,24 @@ const proxySchema = z.union([
 // A range of every address would let any client name its own.
 const isProxy = (text: string): boolean => proxySchema.safeParse(text).success && !text.endsWith('/0');
 
+const webUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
+const switchSchema = z.stringbool({ truthy: ['on'], falsy: ['off'], error: 'must be on or off' });
+const budgetSchema = z
+    .string()
+    .regex(/^[1-9]\d*$/, 'must be a whole number above zero')
+    .transform(Number);
+
 // No message repeats the value, which can be a secret.
 const environmentSchema = z
     .object({
         YOUTUBE_API_KEY: z.string().regex(/^[!-~]+$/, 'must be one word of ASCII, as Google shows it'),
-        YOUTUBE_API_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }),
+        YOUTUBE_API_URL: webUrlSchema,
         PORT: z
             .string()
             .refine((text) => /^\d+$/.test(text) && Number(text) <= 65535, 'must be a number from 0 to 65535')
             .transform(Number),
         HOST: z.string(),
-        CLIENT_LIMITS: z.stringbool({ truthy: ['on'], falsy: ['off'], error: 'must be on or off' }),
+        CLIENT_LIMITS: switchSchema,
         TRUST_PROXY: z
             .string()
             .transform((text) => text.split(/\s*,\s*/))
@@ -43,6 +56,11 @@ const environmentSchema = z
                 'must list the addresses or ranges of your proxies, such as 127.0.0.1,10.0.0.0/8',
             ),
         REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'must be a redis:// or rediss:// URL' }),
+        DATA_DIR: z.string(),
+        DAILY_UNITS: budgetSchema,
+        DAILY_SEARCHES: budgetSchema,
+        // The app's build judges this one.
+        EXPO_PUBLIC_BACKEND_URL: webUrlSchema.optional().catch(undefined),
     })
     .partial();
 
@@ -57,6 +75,10 @@ export function parseSettings(environment: Record<string, string | undefined>): 
         host: data.HOST,
         clientLimits: data.CLIENT_LIMITS,
         trustProxy: data.TRUST_PROXY,
+        dataDir: data.DATA_DIR,
         redisUrl: data.REDIS_URL,
+        dailyUnits: data.DAILY_UNITS,
+        dailySearches: data.DAILY_SEARCHES,
+        publicUrl: data.EXPO_PUBLIC_BACKEND_URL,
     });
 }

@@ -1,66 +1,109 @@
-import type { Redis } from 'ioredis';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
-import { HOUR_MS, RETENTION_MS } from '@/config/limits';
+import { expiryOf } from '@/server/clock';
+import { readJsonBytes, toJsonBytes } from '@/server/store/format';
+import type { Shelf, Store, StoredItem } from '@/server/store/store.types';
+import type { FetchedRecord } from '@/types/record.types';
 
-const entrySchema = z.object({
-    /** The record as it is sent, or null for "not found". */
-    json: z.string().nullable(),
-    fetchedAt: z.number(),
-});
-
-export type Entry = z.infer<typeof entrySchema>;
-
-export interface EntryStore {
-    /** The entry in this backend's memory. */
-    local(key: string): Entry | undefined;
-    /** The entry in Redis, if there is one and Redis answers. */
-    shared(key: string): Promise<Entry | undefined>;
-    setLocal(key: string, entry: Entry): void;
-    set(key: string, entry: Entry): void;
-    close(): void;
+export interface Entry<T> {
+    /** Null for "not found". */
+    record: T | null;
+    fetchedAt: number;
 }
 
-export interface StoreOptions {
-    /** Sets this store's keys apart in Redis. */
-    name: string;
-    maxEntries: number;
-    maxBytes: number;
-    redis?: Redis;
+/** The entries of one kind: the most used in this backend's memory, and all of them in the store. */
+export interface EntryStore<T> {
+    inMemory(key: string): Entry<T> | undefined;
+    /** The later of that and the stored one, which another backend or an earlier run may have written. */
+    newest(key: string): Promise<Entry<T> | undefined>;
+    keep(key: string, record: T | null): void;
+    /** Keeps records that came as part of another. They reach memory when someone asks for them. */
+    keepListed(records: ReadonlyMap<string, T>): void;
+    /** Drops what has expired from memory. */
+    sweep(): void;
 }
 
-const BYTES_PER_CHARACTER = 2;
-const SWEEP_INTERVAL_MS = HOUR_MS;
+export interface EntryKind<T> {
+    schema: z.ZodType<T>;
+    shelf: Shelf;
+    /** Where `keepListed` writes. Lists bring far more records than lookups do, and would push those out. */
+    listedShelf?: Shelf;
+    /** The most JSON that memory holds the records of. */
+    memoryBytes: number;
+    /** When the oldest data in a record came from YouTube, where that can be before the record did. */
+    oldestDataAt?(record: T): number;
+}
 
-// Entries go one sweep early, so that none is still held when its retention ends.
-const timeLeft = (entry: Entry): number => entry.fetchedAt + RETENTION_MS - SWEEP_INTERVAL_MS - Date.now();
-const ifRetained = (entry?: Entry): Entry | undefined => (entry && timeLeft(entry) > 0 ? entry : undefined);
+const storedSchema = z.object({ record: z.unknown(), fetchedAt: z.number() });
+/** What even a "not found" takes in memory. */
+const ENTRY_BYTES = 200;
 
-export function createEntryStore({ name, maxEntries, maxBytes, redis }: StoreOptions): EntryStore {
-    const memory = new LRUCache<string, Entry>({
-        max: maxEntries,
-        maxSize: maxBytes,
-        sizeCalculation: ({ json }, key) => (key.length + (json?.length ?? 0)) * BYTES_PER_CHARACTER,
+export function createEntryStore<T extends FetchedRecord>(store: Store, kind: EntryKind<T>): EntryStore<T> {
+    const { shelf, listedShelf = shelf } = kind;
+    const shelves = [...new Set([shelf, listedShelf])];
+    const recordSchema = kind.schema.nullable();
+    const memory = new LRUCache<string, Entry<T>>({ maxSize: kind.memoryBytes });
+
+    const expiry = ({ record, fetchedAt }: Entry<T>): number =>
+        expiryOf((record && kind.oldestDataAt?.(record)) ?? fetchedAt);
+    const isRetained = (entry: Entry<T>): boolean => expiry(entry) > Date.now();
+    const toEntry = (record: T | null): Entry<T> => ({
+        record,
+        fetchedAt: record ? Date.parse(record.fetchedAt) : Date.now(),
     });
-    const sweeper = setInterval(() => {
-        for (const [key, entry] of [...memory.entries()]) if (!ifRetained(entry)) memory.delete(key);
-    }, SWEEP_INTERVAL_MS).unref();
+    const toItem = (key: string, entry: Entry<T>): StoredItem => ({
+        key,
+        value: toJsonBytes(entry),
+        expiresAt: expiry(entry),
+    });
+    const remember = (key: string, entry: Entry<T>, bytes: Buffer): void =>
+        void memory.set(key, entry, { size: bytes.length + ENTRY_BYTES });
 
-    // Redis only saves quota, so a lookup never fails for it.
+    let unwritten: StoredItem[] = [];
+    /** One call to YouTube can answer 50 lookups, which then share one write. */
+    function writeSoon(item: StoredItem): void {
+        if (unwritten.push(item) > 1) return;
+        process.nextTick(() => {
+            void store.put(shelf, unwritten);
+            unwritten = [];
+        });
+    }
+
+    function inMemory(key: string): Entry<T> | undefined {
+        const entry = memory.get(key);
+        return entry && isRetained(entry) ? entry : undefined;
+    }
+
+    function takeIfNewer(key: string, bytes?: Buffer): void {
+        const stored = readJsonBytes(bytes, storedSchema);
+        if (!bytes || !stored || stored.fetchedAt <= (inMemory(key)?.fetchedAt ?? 0)) return;
+        const { success, data } = recordSchema.safeParse(stored.record);
+        if (success) remember(key, data ? toEntry(data) : { ...stored, record: null }, bytes);
+    }
+
     return {
-        local: (key) => ifRetained(memory.get(key)),
-        async shared(key) {
-            return redis
-                ?.get(`${name}:${key}`)
-                .then((text) => (text ? ifRetained(entrySchema.parse(JSON.parse(text))) : undefined))
-                .catch(() => undefined);
+        inMemory,
+        async newest(key) {
+            const stored = await Promise.all(shelves.map((each) => store.get(each, key)));
+            stored.forEach((bytes) => takeIfNewer(key, bytes));
+            return inMemory(key);
         },
-        setLocal: (key, entry) => void memory.set(key, entry),
-        set(key, entry) {
-            memory.set(key, entry);
-            redis?.set(`${name}:${key}`, JSON.stringify(entry), 'PX', timeLeft(entry)).catch(() => undefined);
+        keep(key, record) {
+            const entry = toEntry(record);
+            const item = toItem(key, entry);
+            remember(key, entry, item.value);
+            writeSoon(item);
         },
-        close: () => clearInterval(sweeper),
+        keepListed(records) {
+            records.forEach((_, key) => memory.delete(key));
+            void store.put(
+                listedShelf,
+                [...records].map(([key, record]) => toItem(key, toEntry(record))),
+            );
+        },
+        sweep() {
+            for (const [key, entry] of [...memory.entries()]) if (!isRetained(entry)) memory.delete(key);
+        },
     };
 }

@@ -37,6 +37,26 @@ test('a bug is logged by route, and the client learns nothing of it', async () =
     expect(rig.logs).toEqual([expect.stringContaining('GET /video failed: Error: inner detail')]);
 });
 
+test('a record that does not fit its route’s schema is never sent', async () => {
+    const research = { video: async () => ({ videoId: 'sampleBread' }) };
+    const app = createApp({ research, sample: false, log: (line) => rig.logs.push(line) });
+    const response = await fetch(`${await app.listen({ host: '127.0.0.1', port: 0 })}/video?id=sampleBread`);
+    await app.close();
+    expect([response.status, rig.logs.length]).toEqual([500, 1]);
+});
+
+test.each(['/video?id=sampleBread', '/video', '/sample/sampleBread/default.png'])(
+    '%s is not sniffed, and another origin may load it',
+    async (path) => {
+        const { headers } = await fetch((await rig.start({ youtubeApiKey: undefined })).url + path);
+        expect(Object.fromEntries(headers)).toMatchObject({
+            'x-content-type-options': 'nosniff',
+            'cross-origin-resource-policy': 'cross-origin',
+            'access-control-allow-origin': '*',
+        });
+    },
+);
+
 test('another origin may post JSON and read Retry-After, without credentials', async () => {
     const { url } = await rig.start();
     const { status, headers } = await fetch(`${url}/hashtags`, {
@@ -71,7 +91,7 @@ describe('the web build', () => {
 
     beforeAll(() => {
         webRoot = mkdtempSync(join(tmpdir(), 'web-'));
-        for (const path of ['/index.html', '/_expo/static/js/app.0a1b.js', FONT]) {
+        for (const path of ['/index.html', '/sw.js', '/manifest.webmanifest', '/_expo/static/js/app.0a1b.js', FONT]) {
             mkdirSync(dirname(webRoot + path), { recursive: true });
             writeFileSync(webRoot + path, path);
             if (path !== FONT) writeFileSync(`${webRoot}${path}.br`, brotliCompressSync(path));
@@ -81,6 +101,9 @@ describe('the web build', () => {
 
     test.each([
         ['/', '/index.html', 'no-cache', 'br'],
+        ['/?link=https%3A%2F%2Fyoutu.be%2FsampleBread%20100%', '/index.html', 'no-cache', 'br'],
+        ['/sw.js', '/sw.js', 'no-cache', 'br'],
+        ['/manifest.webmanifest', '/manifest.webmanifest', 'no-cache', 'br'],
         ['/_expo/static/js/app.0a1b.js', '/_expo/static/js/app.0a1b.js', FOREVER, 'br'],
         [FONT, FONT, FOREVER, null],
     ])('serves %s, outside the rate limit', async (path, content, caching, encoding) => {
@@ -89,6 +112,32 @@ describe('the web build', () => {
         expect(await response.text()).toBe(content);
         expect(response.headers.get('cache-control')).toBe(caching);
         expect(response.headers.get('content-encoding')).toBe(encoding);
+    });
+
+    test.each(['/', '/sw.js'])('runs %s with its own scripts only, and with YouTube’s pictures', async (path) => {
+        const { url } = await rig.start({ webRoot, publicUrl: 'https://toolkit.example/api' });
+        const { headers } = await fetch(url + path);
+        const directives = headers
+            .get('content-security-policy')
+            .split(';')
+            .map((text) => text.split(' '));
+        const policy = Object.fromEntries(directives.map(([name, ...sources]) => [name, sources]));
+        const places = expect.arrayContaining([
+            "'self'",
+            'https://*.ytimg.com',
+            rig.fake.url,
+            'https://toolkit.example',
+        ]);
+        expect(policy).toMatchObject({
+            'default-src': ["'self'"],
+            'script-src': ["'self'"],
+            'img-src': places,
+            'connect-src': places,
+        });
+        expect(['upgrade-insecure-requests' in policy, headers.has('strict-transport-security')]).toEqual([
+            false,
+            false,
+        ]);
     });
 
     test('leaves the API and its errors as they are', async () => {

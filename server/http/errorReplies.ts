@@ -1,18 +1,29 @@
-import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type {
+    ConnectionError,
+    FastifyError,
+    FastifyReply,
+    FastifyRequest,
+    FastifySchemaValidationError,
+} from 'fastify';
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 
 import { SECOND_MS } from '@/config/limits';
 import { Failure } from '@/server/failure';
-import { JSON_TYPE } from '@/server/http/sendJson';
 import type { Log } from '@/server/log';
 
 // Some requests fail before the CORS plugin has seen them, and a browser must be able to read those errors too.
-const ERROR_HEADERS = { 'content-type': JSON_TYPE, 'access-control-allow-origin': '*' };
+const ERROR_HEADERS = { 'content-type': 'application/json; charset=utf-8', 'access-control-allow-origin': '*' };
 
 export function sendFailure(reply: FastifyReply, failure: Failure): void {
     if (failure.retryAfterMs !== undefined) reply.header('retry-after', Math.ceil(failure.retryAfterMs / SECOND_MS));
     reply.code(failure.status).headers(ERROR_HEADERS).send(failure.body);
+}
+
+/** The first thing that a route's schema objects to, after the name of its field. */
+export function explainBadInput([problem]: FastifySchemaValidationError[]): Failure {
+    const field = problem?.instancePath.split('/')[1];
+    return new Failure('bad_input', { message: field ? `${field}: ${problem.message}` : problem?.message });
 }
 
 function toFailure(error: FastifyError): Failure {

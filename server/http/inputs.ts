@@ -6,7 +6,6 @@ import { parseChannelInput } from '@/lib/utils/channelInput';
 import { hasChart } from '@/lib/utils/regions';
 import { parseHashtagKeyword, parseSearchTerm } from '@/lib/utils/searchTerms';
 import { isVideoId } from '@/lib/utils/videoLinks';
-import { Failure } from '@/server/failure';
 import type { Parsed } from '@/types/input.types';
 
 const text = z.string('Give it once, as text.');
@@ -28,7 +27,7 @@ export const videoQuery = z.object({ id: text.refine(isVideoId, 'Use an 11-chara
 
 export const channelQuery = z.object({ q: judgedBy(parseChannelInput) });
 
-export const trendsQuery = z.object({
+export const chartQuery = z.object({
     region: text.toUpperCase().refine(hasChart, 'Use the two-letter code of a region that has charts.'),
     category: z
         .enum(['', '0', ...CATEGORY_IDS], `Leave it out, or use one of ${CATEGORY_IDS.join(', ')}.`)
@@ -49,10 +48,3 @@ export const hashtagsBody = z.object(
     },
     'Send a JSON object with keyword and count.',
 );
-
-export function readInput<T>(schema: z.ZodType<T>, input: unknown): T {
-    const { data, error } = schema.safeParse(input);
-    if (!error) return data;
-    const [message] = error.issues.map((issue) => [...issue.path.slice(0, 1), issue.message].join(': '));
-    throw new Failure('bad_input', { message });
-}

@@ -1,12 +1,15 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyPluginAsyncZod } from '@fastify/type-provider-zod';
 
 import { normaliseHashtags } from '@/lib/utils/hashtags';
 import { Failure } from '@/server/failure';
-import { channelQuery, hashtagsBody, readInput, suggestQuery, trendsQuery, videoQuery } from '@/server/http/inputs';
-import { sendJson } from '@/server/http/sendJson';
+import { channelQuery, chartQuery, hashtagsBody, suggestQuery, videoQuery } from '@/server/http/inputs';
+import { compressReply } from '@/server/http/replyEncoding';
 import type { RateLimit } from '@/server/quota/rateLimit';
 import type { Research } from '@/server/research/research';
-import type { HashtagReply, KeywordResult } from '@/types/keywords.types';
+import { channelLookupSchema } from '@/types/channel.types';
+import { hashtagReplySchema, keywordResultSchema } from '@/types/keywords.types';
+import { chartSchema } from '@/types/trends.types';
+import { videoLookupSchema } from '@/types/video.types';
 
 export interface LookupParts {
     research: Research;
@@ -14,41 +17,47 @@ export interface LookupParts {
     rateLimit?: RateLimit;
 }
 
-export async function lookupRoutes(app: FastifyInstance, { research, sample, rateLimit }: LookupParts): Promise<void> {
+export const lookupRoutes: FastifyPluginAsyncZod<LookupParts> = async (app, { research, sample, rateLimit }) => {
     if (rateLimit) app.addHook('onRequest', ({ ip }) => rateLimit(ip));
+    app.addHook('onSend', compressReply);
 
     function missing(message: string): never {
         // What the sample catalogue lacks may well exist.
         throw sample ? new Failure('needs_key') : new Failure('not_found', { message });
     }
 
-    app.get('/video', async ({ query, ip }, reply) => {
-        const { id } = readInput(videoQuery, query);
-        sendJson(reply, (await research.video(id, ip)) ?? missing('Video not found or not public.'));
-    });
+    app.get(
+        '/video',
+        { schema: { querystring: videoQuery, response: { 200: videoLookupSchema } } },
+        async ({ query, ip }) => (await research.video(query.id, ip)) ?? missing('Video not found or not public.'),
+    );
 
-    app.get('/channel', async ({ query, ip }, reply) => {
-        const { q } = readInput(channelQuery, query);
-        sendJson(reply, (await research.channel(q, ip)) ?? missing('No channel found.'));
-    });
+    app.get(
+        '/channel',
+        { schema: { querystring: channelQuery, response: { 200: channelLookupSchema } } },
+        async ({ query, ip }) => (await research.channel(query.q, ip)) ?? missing('No channel found.'),
+    );
 
-    app.get('/trends', async ({ query, ip }, reply) => {
-        const { region, category } = readInput(trendsQuery, query);
-        sendJson(reply, (await research.chart(region, category, ip)) ?? missing('YouTube has no such chart.'));
-    });
+    app.get(
+        '/trends',
+        { schema: { querystring: chartQuery, response: { 200: chartSchema } } },
+        async ({ query, ip }) =>
+            (await research.chart(query.region, query.category, ip)) ?? missing('YouTube has no such chart.'),
+    );
 
-    app.get('/suggest', async ({ query, ip }, reply) => {
-        const { term } = readInput(suggestQuery, query);
-        const { hashtags, ...keywords } = await research.topic(term, ip);
-        sendJson(reply, JSON.stringify(keywords satisfies KeywordResult));
-    });
+    app.get(
+        '/suggest',
+        { schema: { querystring: suggestQuery, response: { 200: keywordResultSchema } } },
+        ({ query, ip }) => research.topic(query.term, ip),
+    );
 
-    app.post('/hashtags', async ({ body, ip }, reply) => {
-        const { keyword, count, exclude } = readInput(hashtagsBody, body);
-        const topic = await research.topic(keyword, ip);
-        const excluded = new Set(normaliseHashtags(exclude));
-        const tags = topic.hashtags.filter((hashtag) => !excluded.has(hashtag)).slice(0, count);
-        const record: HashtagReply = { tags, fetchedAt: topic.fetchedAt, sample: topic.sample };
-        sendJson(reply, JSON.stringify(record));
-    });
-}
+    app.post(
+        '/hashtags',
+        { schema: { body: hashtagsBody, response: { 200: hashtagReplySchema } } },
+        async ({ body: { keyword, count, exclude }, ip }) => {
+            const topic = await research.topic(keyword, ip);
+            const excluded = new Set(normaliseHashtags(exclude));
+            return { ...topic, tags: topic.hashtags.filter((hashtag) => !excluded.has(hashtag)).slice(0, count) };
+        },
+    );
+};

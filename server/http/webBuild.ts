@@ -1,11 +1,21 @@
+import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { relative, sep } from 'node:path';
 
+import { pageHeaders } from '@/server/http/securityHeaders';
+
+export interface WebBuild {
+    root: string;
+    /** Where the app loads from, besides this backend and YouTube's image hosts. */
+    otherUrls: string[];
+}
+
 // Expo puts a hash of the content in the name of every file under these.
 const HASHED_FOLDERS = [`_expo${sep}static${sep}`, `assets${sep}`];
 
-export function serveWebBuild(app: FastifyInstance, root: string): void {
+export async function webBuildRoutes(app: FastifyInstance, { root, otherUrls }: WebBuild): Promise<void> {
+    app.register(helmet, pageHeaders(otherUrls));
     app.register(fastifyStatic, {
         root,
         preCompressed: true,

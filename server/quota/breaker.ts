@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@/config/limits';
 import { failedWith } from '@/server/failure';
-import { nextReset, spentForToday } from '@/server/quota/quotaDay';
+import { quotaDay, spentForToday } from '@/server/quota/quotaDay';
 
 export const PROBE_INTERVAL_MS = 15 * MINUTE_MS;
 
@@ -12,17 +12,17 @@ export interface Breaker {
 }
 
 export function createBreaker(): Breaker {
-    let refusedDay: number | undefined;
+    let refusedDay: string | undefined;
     let lastTryAt = 0;
 
     function check(): void {
         const resting = Math.abs(Date.now() - lastTryAt) < PROBE_INTERVAL_MS;
-        if (refusedDay === nextReset() && resting) throw spentForToday('quota_spent');
+        if (refusedDay === quotaDay().date && resting) throw spentForToday('quota_spent');
     }
 
     async function guard<T>(call: () => Promise<T>): Promise<T> {
         check();
-        const day = nextReset();
+        const day = quotaDay().date;
         const probing = refusedDay === day;
         lastTryAt = Date.now();
         try {

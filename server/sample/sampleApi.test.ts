@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { PNG } from 'pngjs';
 
 import { BACKEND_LIFETIME_MS } from '@/config/limits';
@@ -10,9 +11,9 @@ import { chartSchema } from '@/types/trends.types';
 import { videoLookupSchema } from '@/types/video.types';
 
 const rig = setUpRig();
-const NO_QUOTA = { clientUnitsPerDay: 0, clientSearchesPerDay: 0, chartUnitsPerDay: 0 };
+const NO_QUOTA = { dailyUnits: 1, dailySearches: 1, limits: { clientUnitsPerDay: 0, clientSearchesPerDay: 0 } };
 let backend;
-beforeEach(async () => (backend = await rig.start({ youtubeApiKey: undefined, limits: NO_QUOTA })));
+beforeEach(async () => (backend = await rig.start({ youtubeApiKey: undefined, dataDir: rig.folder, ...NO_QUOTA })));
 afterEach(() => expect(rig.fake.calls()).toEqual([]));
 
 test('everything that /health offers can be looked up, and is marked as a sample', async () => {
@@ -25,6 +26,7 @@ test('everything that /health offers can be looked up, and is marked as a sample
         ...regions.map((region) => [`/trends?region=${region}`, chartSchema]),
     ];
     for (const [path, schema] of lookups) expect(schema.parse((await backend.get(path)).body).sample).toBe(true);
+    expect(readdirSync(rig.folder)).toEqual([]);
 });
 
 test('every video has an ID of its own', async () => {

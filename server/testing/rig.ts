@@ -1,4 +1,8 @@
 import { afterAll, afterEach, beforeAll, beforeEach, expect, jest } from '@jest/globals';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { startBackend, type Backend, type BackendOptions } from '@/server/backend';
 import { startFakeDataApi, type FakeDataApi } from '@/server/testing/fakeDataApi';
@@ -22,6 +26,8 @@ export interface TestBackend extends Backend {
 export interface Rig {
     fake: FakeDataApi;
     logs: string[];
+    /** An empty folder, which goes with the test. */
+    folder: string;
     start(options?: BackendOptions): Promise<TestBackend>;
     /** The calls that have reached YouTube. */
     spent(): { units: number; searches: number };
@@ -35,6 +41,14 @@ export const START_TIME = '2026-10-05T19:00:00.000Z';
 
 /** One of each lookup that reaches YouTube by GET. */
 export const LOOKUPS = ['/video?id=sampleBread', '/channel?q=@flourlab', '/trends?region=JP', '/suggest?term=trailer'];
+
+const LONGEST_WAIT_MS = 25_000;
+
+/** Waits for something that a backend does by itself. */
+export async function until(isDone: () => boolean | Promise<boolean>): Promise<void> {
+    const giveUp = AbortSignal.timeout(LONGEST_WAIT_MS);
+    while (!(await isDone())) await sleep(10, undefined, { signal: giveUp });
+}
 
 /** A fake Data API, backends on demand and a clock that stands still. Every test is checked for leaks. */
 export function setUpRig(): Rig {
@@ -60,6 +74,7 @@ export function setUpRig(): Rig {
                 trustProxy: ['loopback'],
                 log: (line) => rig.logs.push(line),
                 ...options,
+                limits: { clockCheckMs: 10, ...options?.limits },
             });
             backends.push(backend);
             return {
@@ -94,6 +109,7 @@ export function setUpRig(): Rig {
 
     beforeEach(() => {
         [backends, sent, rig.logs] = [[], [], []];
+        rig.folder = mkdtempSync(join(tmpdir(), 'backend-'));
         rig.fake.reset();
         jest.useFakeTimers({
             now: Date.parse(START_TIME),
@@ -115,6 +131,7 @@ export function setUpRig(): Rig {
 
     afterEach(async () => {
         await Promise.all(backends.map((backend) => backend.close()));
+        rmSync(rig.folder, { recursive: true });
         jest.useRealTimers();
         expect([...sent, ...rig.logs].join('\n')).not.toMatch(new RegExp(`${rig.fake.key}|${GOOGLE_MARKER}`));
         expect(rig.logs.join('\n')).not.toMatch(/\?\w+=/);

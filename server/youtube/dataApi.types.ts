@@ -6,4 +6,6 @@ export interface DataApi {
     chart(region: string, category: string | null, signal: AbortSignal): Promise<unknown>;
     channel(channel: ChannelRef, signal: AbortSignal): Promise<unknown>;
     search(term: string, signal: AbortSignal): Promise<unknown>;
+    /** Ends its connections, and any call still on them. */
+    close?(): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import { youtube, type MethodOptions } from '@googleapis/youtube';
+import { EnvHttpProxyAgent, fetch, type Dispatcher, type RequestInit } from 'undici';
 
 import { CHART_SIZE } from '@/config/limits';
 import { Failure } from '@/server/failure';
@@ -10,7 +11,7 @@ import { explainRefusal, isMissingChart, type Budget } from '@/server/youtube/re
 
 interface GoogleApiOptions {
     key: string;
-    rootUrl?: string;
+    rootUrl: string;
     log: Log;
 }
 
@@ -19,15 +20,32 @@ interface Answer {
     data: unknown;
 }
 
+export const GOOGLE_API_URL = 'https://youtube.googleapis.com/';
+
 const PARTS = ['snippet', 'statistics'];
+const NO_CONNECTION = /^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|ENETUNREACH|EHOSTUNREACH)$/;
+
+/** Whether an error, or one of its causes, says that no connection was made. */
+const neverLeft = ({ code = '', cause }: NodeJS.ErrnoException): boolean =>
+    NO_CONNECTION.test(code) || (!!cause && neverLeft(cause as Error));
+
+/** Connects as `HTTPS_PROXY` and `NO_PROXY` say. */
+function createDispatcher(): Dispatcher {
+    try {
+        return new EnvHttpProxyAgent();
+    } catch {
+        throw new Error('HTTPS_PROXY and HTTP_PROXY must be http:// or https:// URLs.');
+    }
+}
 
 export function createGoogleApi({ key, rootUrl, log }: GoogleApiOptions): DataApi {
+    const dispatcher = createDispatcher();
     const api = youtube('v3');
     const breakers = { units: createBreaker(), searches: createBreaker() };
     const transport: MethodOptions = {
         rootUrl,
         headers: { 'x-goog-api-key': key },
-        fetchImplementation: fetch,
+        fetchImplementation: ((url: string, init: RequestInit) => fetch(url, { ...init, dispatcher })) as never,
         // A retry spends quota again, and a redirect would carry the key to another host.
         retry: false,
         redirect: 'error',
@@ -37,9 +55,9 @@ export function createGoogleApi({ key, rootUrl, log }: GoogleApiOptions): DataAp
     const call = (budget: Budget, signal: AbortSignal, send: (options: MethodOptions) => Promise<Answer>) =>
         breakers[budget].guard(async () => {
             // The library's error holds the request, key and all, so it goes no further.
-            const { status, data } = await send({ ...transport, signal }).catch(() => {
+            const { status, data } = await send({ ...transport, signal }).catch((error: Error) => {
                 log(signal.aborted ? 'YouTube did not answer in time.' : 'The connection to YouTube failed.');
-                throw new Failure('youtube_unavailable');
+                throw new Failure('youtube_unavailable', { costless: neverLeft(error) });
             });
             if (status === 200) return data;
             const { failure, notice } = explainRefusal(status, data, budget);
@@ -70,5 +88,7 @@ export function createGoogleApi({ key, rootUrl, log }: GoogleApiOptions): DataAp
             const query = { q: term, part: ['snippet'], type: ['video'], regionCode: 'US', maxResults: IDS_PER_CALL };
             return call('searches', signal, (options) => api.search.list(query, options));
         },
+
+        close: () => dispatcher.destroy(),
     };
 }

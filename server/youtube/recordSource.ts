@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { Failure } from '@/server/failure';
 import type { Log } from '@/server/log';
+import type { SearchRecord } from '@/server/research/topic.types';
 import type { DataApi } from '@/server/youtube/dataApi.types';
 import {
     channelResourceSchema,
@@ -18,10 +19,6 @@ import type { FetchedRecord } from '@/types/record.types';
 import type { Chart } from '@/types/trends.types';
 import type { VideoLookup } from '@/types/video.types';
 
-export interface SearchRecord extends FetchedRecord {
-    videoIds: string[];
-}
-
 interface ChartWithVideos {
     chart: Chart;
     videos: VideoLookup[];
@@ -37,7 +34,10 @@ export interface RecordSource {
 }
 
 export function createRecordSource({ api, sample, log }: { api: DataApi; sample: boolean; log: Log }): RecordSource {
-    const stampNow = (): FetchedRecord => ({ fetchedAt: new Date().toISOString(), ...(sample && { sample }) });
+    const stampNow = (): FetchedRecord => ({
+        fetchedAt: new Date(Date.now()).toISOString(),
+        ...(sample && { sample }),
+    });
 
     function unreadable(): Failure {
         log('YouTube sent a reply that could not be read. Check YOUTUBE_API_URL and the network in between.');
