@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { HOUR_MS, RETENTION_MS } from '@/config/limits';
 import { prepareRedisServer } from '@/server/testing/redisServer';
-import { LOOKUPS, setUpRig, START_TIME } from '@/server/testing/rig';
+import { LOOKUPS, setUpRig, START_TIME, until } from '@/server/testing/rig';
 import { syntheticId } from '@/server/testing/syntheticVideos';
 
 const rig = setUpRig();
@@ -151,4 +151,27 @@ test.each([
     }
     for (let serial = 0; (await costOnBoth(`/video?id=${syntheticId(serial)}`)) > 1; serial += 1) await sleep(200);
     expect(rig.logs).toContainEqual(expect.stringContaining('Redis is away'));
+});
+
+test('two backends make each scheduled call once, and share the history', async () => {
+    const [one, other] = await startTwo({ dailyCharts: true });
+    await until(() => rig.fake.calls().length >= 110);
+    await Promise.all([one.close(), other.close()]);
+    const regions = rig.fake.calls().map(({ query }) => query.get('regionCode'));
+    expect([regions.length, new Set(regions).size]).toEqual([110, 110]);
+
+    const [third, fourth] = await startTwo();
+    expect((await third.get('/rising?region=JP')).body.days).toEqual(['2026-10-05']);
+    rig.moveClock(12 * HOUR_MS - 1);
+    await third.get('/rising?region=JP');
+    rig.moveClock(1);
+    expect((await fourth.get(CHART)).body.previousDay).toBe('2026-10-05');
+    expect((await third.get('/rising?region=JP')).body.days).toEqual(['2026-10-05', '2026-10-06']);
+});
+
+test('the schedule waits while Redis is away', async () => {
+    await server.kill();
+    await startTwo({ dailyCharts: true });
+    await until(() => rig.logs.some((line) => line.startsWith('Daily charts')));
+    expect(rig.fake.calls()).toEqual([]);
 });

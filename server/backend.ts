@@ -3,6 +3,10 @@ import type { AddressInfo } from 'node:net';
 import { DEFAULT_PORT, MINUTE_MS, SECOND_MS } from '@/config/limits';
 import { createCaches } from '@/server/cache/caches';
 import { repeat } from '@/server/clock';
+import { createOpenedRegions } from '@/server/history/openedRegions';
+import { createRisingReports } from '@/server/history/risingReports';
+import { createSchedule } from '@/server/history/schedule';
+import { createStoredHistory } from '@/server/history/storedHistory';
 import { createApp } from '@/server/http/app';
 import { limitsFor, type BackendLimits } from '@/server/limits';
 import { logToConsole, withoutRepeats, type Log } from '@/server/log';
@@ -14,6 +18,7 @@ import { createRateLimit } from '@/server/quota/rateLimit';
 import { connectRedis } from '@/server/redis';
 import { createResearch } from '@/server/research/research';
 import { sampleApi } from '@/server/sample/sampleApi';
+import { sampleHistory } from '@/server/sample/sampleHistory';
 import type { BackendSettings } from '@/server/settings';
 import { sourceOf } from '@/server/store/format';
 import { openStores } from '@/server/store/openStores';
@@ -47,22 +52,28 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     // Sample records are never stored, since a backend with a key would take them for real.
     const { redisUrl, dataDir }: BackendSettings = sample ? {} : options;
     const redis = redisUrl ? await connectRedis(redisUrl, log) : undefined;
-    const { store } = openStores({ source: sourceOf(rootUrl), redis, dataDir, log });
+    const { store, strictStore } = openStores({ source: sourceOf(rootUrl), redis, dataDir, log });
     await store.sweep();
 
     const ledger = createLedger(store);
     const pacing = createPacing(ledger, limits);
     const caches = createCaches(store, pacing);
     const nameClient = clientLimits ? clientNames(key ?? '') : undefined;
+    const history = sample ? sampleHistory : createStoredHistory(store);
+    const rising = createRisingReports(history);
+    const opened = createOpenedRegions(store);
     const research = createResearch({
         source: createRecordSource({ api, sample, log }),
         caches,
         allowances: createAllowances({ ledger, limits, nameClient }),
+        history,
         timeoutMs: limits.youtubeTimeoutMs,
     });
     const otherUrls = [options.youtubeApiUrl, options.publicUrl].flatMap((url) => url ?? []);
     const app = createApp({
         research,
+        rising,
+        opened,
         sample,
         log,
         rateLimit: nameClient && createRateLimit(limits.clientRequestsPerMinute, nameClient, redis),
@@ -71,11 +82,14 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     });
 
     async function sweep(): Promise<void> {
-        Object.values(caches).forEach((cache) => cache.sweep());
+        [...Object.values(caches), rising].forEach((cache) => cache.sweep());
         await store.sweep();
     }
-    const onError = (error: Error): void => log(`Regular work failed: ${error.message}`);
-    const stops = [sweep].map((job) => repeat(job, { everyMs: MINUTE_MS, checkMs: limits.clockCheckMs, onError }));
+    const schedule = createSchedule({ store: strictStore, history, opened, pacing, fetchChart: research.fetchChart });
+    const jobs = options.dailyCharts && !sample ? [sweep, schedule] : [sweep];
+    const onError = (error: Error): void =>
+        log(`Daily charts or tidying failed, and will be tried again: ${error.message}`);
+    const stops = jobs.map((job) => repeat(job, { everyMs: MINUTE_MS, checkMs: limits.clockCheckMs, onError }));
 
     async function close(): Promise<void> {
         const cutOff = setTimeout(() => {

@@ -64,6 +64,12 @@ test('says plainly that the port is taken', async () => {
     expect([await errors, await exitCode]).toEqual([expect.stringMatching(`^Port ${port} is already`), 1]);
 });
 
+test('fetches the daily charts unless told not to', async () => {
+    await launchWithKey('', { env: { DAILY_CHARTS: '' } });
+    await until(() => rig.fake.calls().length > 0);
+    expect(rig.fake.calls()[0].query.get('chart')).toBe('mostPopular');
+});
+
 test('answers an open request before it stops', async () => {
     const { child, status, exitCode } = await launchWithKey();
     const reached = rig.holdNextCall();

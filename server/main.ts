@@ -28,6 +28,7 @@ async function main(): Promise<void> {
     const backend = await startBackend({
         ...settings.value,
         dataDir: settings.value.dataDir ?? envPaths('creator-toolkit', { suffix: '' }).data,
+        dailyCharts: settings.value.dailyCharts ?? true,
         webRoot: existsSync(webRoot) ? webRoot : undefined,
     });
     closeWithGrace(async ({ err }) => {

@@ -14,6 +14,7 @@ export async function connectRedis(url: string, log: Log): Promise<Redis> {
         maxRetriesPerRequest: 0,
         connectTimeout: 2 * SECOND_MS,
         commandTimeout: PATIENCE_MS,
+        disconnectTimeout: PATIENCE_MS,
         // A hung server is dropped, so that later commands do not each wait for it.
         socketTimeout: 2 * PATIENCE_MS,
         retryStrategy: () => SECOND_MS / 2,

@@ -16,6 +16,7 @@ test('reads every setting', () => {
         DATA_DIR: '/var/lib/toolkit',
         DAILY_UNITS: '50000',
         DAILY_SEARCHES: '500',
+        DAILY_CHARTS: 'off',
         EXPO_PUBLIC_BACKEND_URL: 'https://toolkit.example',
     });
     expect(value).toEqual({
@@ -29,6 +30,7 @@ test('reads every setting', () => {
         dataDir: '/var/lib/toolkit',
         dailyUnits: 50_000,
         dailySearches: 500,
+        dailyCharts: false,
         publicUrl: 'https://toolkit.example',
     });
 });

@@ -16,6 +16,8 @@ export interface BackendSettings {
     redisUrl?: string;
     dailyUnits?: number;
     dailySearches?: number;
+    /** Fetches the charts that nobody has opened today. Off unless asked for. */
+    dailyCharts?: boolean;
     /** The backend that the app was built to call, where that is not the page's own. */
     publicUrl?: string;
 }
@@ -59,6 +61,7 @@ const environmentSchema = z
         DATA_DIR: z.string(),
         DAILY_UNITS: budgetSchema,
         DAILY_SEARCHES: budgetSchema,
+        DAILY_CHARTS: switchSchema,
         // The app's build judges this one.
         EXPO_PUBLIC_BACKEND_URL: webUrlSchema.optional().catch(undefined),
     })
@@ -79,6 +82,7 @@ export function parseSettings(environment: Record<string, string | undefined>): 
         redisUrl: data.REDIS_URL,
         dailyUnits: data.DAILY_UNITS,
         dailySearches: data.DAILY_SEARCHES,
+        dailyCharts: data.DAILY_CHARTS,
         publicUrl: data.EXPO_PUBLIC_BACKEND_URL,
     });
 }

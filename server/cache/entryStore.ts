@@ -31,8 +31,6 @@ export interface EntryKind<T> {
     listedShelf?: Shelf;
     /** The most JSON that memory holds the records of. */
     memoryBytes: number;
-    /** When the oldest data in a record came from YouTube, where that can be before the record did. */
-    oldestDataAt?(record: T): number;
 }
 
 const storedSchema = z.object({ record: z.unknown(), fetchedAt: z.number() });
@@ -45,9 +43,7 @@ export function createEntryStore<T extends FetchedRecord>(store: Store, kind: En
     const recordSchema = kind.schema.nullable();
     const memory = new LRUCache<string, Entry<T>>({ maxSize: kind.memoryBytes });
 
-    const expiry = ({ record, fetchedAt }: Entry<T>): number =>
-        expiryOf((record && kind.oldestDataAt?.(record)) ?? fetchedAt);
-    const isRetained = (entry: Entry<T>): boolean => expiry(entry) > Date.now();
+    const isRetained = ({ fetchedAt }: Entry<T>): boolean => expiryOf(fetchedAt) > Date.now();
     const toEntry = (record: T | null): Entry<T> => ({
         record,
         fetchedAt: record ? Date.parse(record.fetchedAt) : Date.now(),
@@ -55,7 +51,7 @@ export function createEntryStore<T extends FetchedRecord>(store: Store, kind: En
     const toItem = (key: string, entry: Entry<T>): StoredItem => ({
         key,
         value: toJsonBytes(entry),
-        expiresAt: expiry(entry),
+        expiresAt: expiryOf(entry.fetchedAt),
     });
     const remember = (key: string, entry: Entry<T>, bytes: Buffer): void =>
         void memory.set(key, entry, { size: bytes.length + ENTRY_BYTES });

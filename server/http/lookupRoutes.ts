@@ -2,22 +2,28 @@ import type { FastifyPluginAsyncZod } from '@fastify/type-provider-zod';
 
 import { normaliseHashtags } from '@/lib/utils/hashtags';
 import { Failure } from '@/server/failure';
+import type { OpenedRegions } from '@/server/history/openedRegions';
+import type { RisingReports } from '@/server/history/risingReports';
 import { channelQuery, chartQuery, hashtagsBody, suggestQuery, videoQuery } from '@/server/http/inputs';
 import { compressReply } from '@/server/http/replyEncoding';
 import type { RateLimit } from '@/server/quota/rateLimit';
 import type { Research } from '@/server/research/research';
 import { channelLookupSchema } from '@/types/channel.types';
 import { hashtagReplySchema, keywordResultSchema } from '@/types/keywords.types';
+import { risingReportSchema } from '@/types/rising.types';
 import { chartSchema } from '@/types/trends.types';
 import { videoLookupSchema } from '@/types/video.types';
 
 export interface LookupParts {
     research: Research;
+    rising: RisingReports;
+    opened: OpenedRegions;
     sample: boolean;
     rateLimit?: RateLimit;
 }
 
-export const lookupRoutes: FastifyPluginAsyncZod<LookupParts> = async (app, { research, sample, rateLimit }) => {
+export const lookupRoutes: FastifyPluginAsyncZod<LookupParts> = async (app, parts) => {
+    const { research, rising, opened, sample, rateLimit } = parts;
     if (rateLimit) app.addHook('onRequest', ({ ip }) => rateLimit(ip));
     app.addHook('onSend', compressReply);
 
@@ -41,8 +47,22 @@ export const lookupRoutes: FastifyPluginAsyncZod<LookupParts> = async (app, { re
     app.get(
         '/trends',
         { schema: { querystring: chartQuery, response: { 200: chartSchema } } },
-        async ({ query, ip }) =>
-            (await research.chart(query.region, query.category, ip)) ?? missing('YouTube has no such chart.'),
+        async ({ query, ip }) => {
+            opened.note(query.region);
+            return (await research.chart(query, ip)) ?? missing('YouTube has no such chart.');
+        },
+    );
+
+    app.get(
+        '/rising',
+        { schema: { querystring: chartQuery, response: { 200: risingReportSchema } } },
+        async ({ query }) => {
+            opened.note(query.region);
+            const report = await rising.report(query);
+            if (!sample) return report;
+            if (!report.days.length) throw new Failure('needs_key');
+            return { ...report, sample };
+        },
     );
 
     app.get(

@@ -2,6 +2,9 @@ import { RANKING_SIZE } from '@/config/limits';
 import { channelKey } from '@/lib/utils/channelInput';
 import type { Caches } from '@/server/cache/caches';
 import { Failure } from '@/server/failure';
+import { chartName } from '@/server/history/chartDays';
+import type { ChartRef, History } from '@/server/history/history.types';
+import { createMovement } from '@/server/history/movement';
 import type { Allowances } from '@/server/quota/allowances';
 import { rankHashtags } from '@/server/research/hashtagPool';
 import { suggestKeywords } from '@/server/research/suggestions';
@@ -16,7 +19,9 @@ import type { VideoLookup } from '@/types/video.types';
 export interface Research {
     video(id: string, address: string): Promise<VideoLookup | null>;
     channel(channel: ChannelRef, address: string): Promise<ChannelLookup | null>;
-    chart(region: string, category: string | null, address: string): Promise<Chart | null>;
+    chart(chart: ChartRef, address: string): Promise<Chart | null>;
+    /** Asks YouTube for a chart whatever is held, on nobody's behalf. */
+    fetchChart(chart: ChartRef): Promise<Chart | null>;
     topic(term: string, address: string): Promise<Topic>;
 }
 
@@ -24,12 +29,14 @@ interface ResearchParts {
     source: RecordSource;
     caches: Caches;
     allowances: Allowances;
+    history: History;
     timeoutMs: number;
 }
 
-export function createResearch({ source, caches, allowances, timeoutMs }: ResearchParts): Research {
+export function createResearch({ source, caches, allowances, history, timeoutMs }: ResearchParts): Research {
     const deadline = (): AbortSignal => AbortSignal.timeout(timeoutMs);
     const loadVideo = createVideoBatcher((ids) => allowances.unit(() => source.videos(ids, deadline())));
+    const withMovement = createMovement(history);
     const keepVideos = (videos: VideoLookup[]): void =>
         caches.video.keepListed(new Map(videos.map((video) => [video.videoId, video])));
     const chargedTo =
@@ -37,10 +44,11 @@ export function createResearch({ source, caches, allowances, timeoutMs }: Resear
         async (): Promise<T> =>
             (await allowances.clientUnit(address)).spend(load);
 
-    async function loadChart(region: string, category: string | null): Promise<Chart | null> {
+    async function loadChart({ region, category }: ChartRef): Promise<Chart | null> {
         const found = await allowances.chart(() => source.chart(region, category, deadline()));
         if (!found) return null;
         keepVideos(found.videos);
+        await history.record(found.chart);
         return found.chart;
     }
 
@@ -90,11 +98,14 @@ export function createResearch({ source, caches, allowances, timeoutMs }: Resear
                 channelKey(channel),
                 chargedTo(address, () => allowances.unit(() => source.channel(channel, deadline()))),
             ),
-        chart: (region, category, address) =>
-            caches.chart.freshOrOlder(
-                `${region}:${category ?? 'overall'}`,
-                chargedTo(address, () => loadChart(region, category)),
-            ),
+        async chart(wanted, address) {
+            const chart = await caches.chart.freshOrOlder(
+                chartName(wanted),
+                chargedTo(address, () => loadChart(wanted)),
+            );
+            return chart && withMovement(chart);
+        },
+        fetchChart: (wanted) => caches.chart.reload(chartName(wanted), () => loadChart(wanted)),
         // A search that finds nothing is still a record, so searches and topics are never "not found".
         topic: (term, address) => caches.topic.freshOrOlder(term, () => loadTopic(term, address)) as Promise<Topic>,
     };

@@ -2,18 +2,22 @@ import { readdirSync } from 'node:fs';
 import { PNG } from 'pngjs';
 
 import { BACKEND_LIFETIME_MS } from '@/config/limits';
-import { SAMPLE_VIDEOS } from '@/server/sample/catalogue';
+import { SAMPLE_INDEX, SAMPLE_VIDEOS } from '@/server/sample/catalogue';
 import { setUpRig } from '@/server/testing/rig';
 import { healthSchema } from '@/types/api.types';
 import { channelLookupSchema } from '@/types/channel.types';
 import { keywordResultSchema } from '@/types/keywords.types';
+import { risingReportSchema } from '@/types/rising.types';
 import { chartSchema } from '@/types/trends.types';
 import { videoLookupSchema } from '@/types/video.types';
 
 const rig = setUpRig();
 const NO_QUOTA = { dailyUnits: 1, dailySearches: 1, limits: { clientUnitsPerDay: 0, clientSearchesPerDay: 0 } };
 let backend;
-beforeEach(async () => (backend = await rig.start({ youtubeApiKey: undefined, dataDir: rig.folder, ...NO_QUOTA })));
+beforeEach(
+    async () =>
+        (backend = await rig.start({ youtubeApiKey: undefined, dataDir: rig.folder, dailyCharts: true, ...NO_QUOTA })),
+);
 afterEach(() => expect(rig.fake.calls()).toEqual([]));
 
 test('everything that /health offers can be looked up, and is marked as a sample', async () => {
@@ -37,6 +41,7 @@ test.each([
     '/video?id=unknown0000',
     '/channel?q=@nobodyhere',
     '/trends?region=FR',
+    '/rising?region=FR',
     '/trends?region=JP&category=25',
     '/suggest?term=knitting',
 ])('%s needs a key', async (path) => expect((await backend.get(path)).outcome).toBe('503 needs_key'));
@@ -47,6 +52,19 @@ test('"baking" fills Keywords, and Hashtags with more to regenerate', async () =
     const first = (await backend.post('/hashtags', { keyword: 'baking', count: 50 })).body;
     const second = (await backend.post('/hashtags', { keyword: 'baking', count: 50, exclude: first.tags })).body;
     expect([first.sample, new Set([...first.tags, ...second.tags]).size]).toEqual([true, 100]);
+});
+
+test.each(SAMPLE_INDEX.regions)('%s has a fortnight at once, with rising tags whose videos open', async (region) => {
+    const { days, rising, sample } = risingReportSchema.parse((await backend.get(`/rising?region=${region}`)).body);
+    expect([sample, days.length, days.at(-1)]).toEqual([true, 14, '2026-10-05']);
+    expect(rising.map(({ tag }) => tag)).toEqual(expect.arrayContaining(['starfall harbor', 'night ferry']));
+    for (const { tag, videos } of rising) {
+        expect((await backend.get(`/video?id=${videos[0].videoId}`)).body.tags).toContain(tag);
+    }
+
+    const { previousDay, items } = (await backend.get(`/trends?region=${region}`)).body;
+    expect(previousDay).toBe('2026-10-04');
+    expect(items.filter(({ previousRank }) => previousRank).length).toBeGreaterThan(items.length / 2);
 });
 
 test('each half hour some videos rise, some fall and some are new', async () => {

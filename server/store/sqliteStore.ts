@@ -80,6 +80,10 @@ export function createSqliteStore(database: Connection, { source, maxBytes }: Sq
                 dropExpired.forEach((drop) => drop({ now: Date.now() }));
                 emptyLog();
             }),
-        close: () => void database.close(),
+        close() {
+            // libsql keeps the file open until its statements are collected, so the log is folded in here.
+            unlessDamaged(emptyLog).catch(() => undefined);
+            database.close();
+        },
     };
 }

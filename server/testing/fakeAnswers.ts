@@ -1,5 +1,6 @@
 import { IDS_PER_CALL } from '@/server/limits';
 import type { SampleVideo } from '@/server/sample/catalogue';
+import { pastChartVideos } from '@/server/sample/fortnight';
 import { chartVideos, findChannel, findVideo, searchVideos } from '@/server/sample/queries';
 import { channelResource, searchResource, videoResource } from '@/server/sample/sampleResources';
 import { GOOGLE_ERRORS } from '@/server/testing/googleErrors';
@@ -14,6 +15,8 @@ export interface FakeContent {
     /** Videos that have turned private. */
     removed: string[];
     chartEdition: number;
+    /** Above 0, the charts are those of the made-up fortnight on that day. */
+    chartDaysAgo: number;
     /** Gives every region and category a chart of 50 synthetic videos. */
     fullCharts: boolean;
 }
@@ -36,13 +39,11 @@ function answerWith(items: object[], query: URLSearchParams): FakeAnswer {
     return { status: 200, body: { items: asked } };
 }
 
-function chart(query: URLSearchParams, { chartEdition, fullCharts }: FakeContent): SampleVideo[] {
+function chart(query: URLSearchParams, { chartEdition, chartDaysAgo, fullCharts }: FakeContent): SampleVideo[] {
     const region = query.get('regionCode') ?? 'US';
     const category = query.get('videoCategoryId');
-    const rows = fullCharts
-        ? syntheticList(`${region} ${category} ${chartEdition}`)
-        : chartVideos(region, category, chartEdition);
-    return firstPage(rows, query);
+    if (fullCharts) return syntheticList(`${region} ${category} ${chartEdition - chartDaysAgo}`);
+    return chartDaysAgo ? pastChartVideos(region, category, chartDaysAgo) : chartVideos(region, category, chartEdition);
 }
 
 const videos: Method = (query, content, origin) => {
@@ -52,7 +53,7 @@ const videos: Method = (query, content, origin) => {
 
     // The API promises no order, so the fake does not keep the one asked for.
     const found = charted
-        ? chart(query, content)
+        ? firstPage(chart(query, content), query)
         : ids.reverse().flatMap((id) => (id.startsWith(SYNTHETIC_PREFIX) ? syntheticVideo(id) : (findVideo(id) ?? [])));
     if (charted && !found.length) return GOOGLE_ERRORS.chartNotFound;
     const visible = found.filter(({ id }) => !content.removed.includes(id));

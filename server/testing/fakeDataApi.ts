@@ -46,6 +46,7 @@ const INITIAL_STATE: FakeState = {
     searchesLeft: 100,
     removed: [],
     chartEdition: 0,
+    chartDaysAgo: 0,
     fullCharts: false,
     rewrite: (answer) => answer,
 };

@@ -17,6 +17,12 @@ export const LIFE_CHANNELS: ChannelSeed[] = [
                 'smartphone, review, camera test, budget tech',
             ],
             ['I Built a Silent PC Inside a Bookshelf', '18:50', 1422675, 'pc build, diy, desk setup, gaming'],
+            [
+                'Can a Ten-Year-Old Laptop Run Starfall Harbor?',
+                '9:58',
+                1240517,
+                'starfall harbor, new games, budget tech',
+            ],
             ['How Noise Cancelling Works', '2:44', 986302, 'explained, headphones, science, shorts'],
         ],
     },
@@ -56,6 +62,7 @@ export const LIFE_CHANNELS: ChannelSeed[] = [
         boilerplate: 'biscuit the beagle, dogs',
         videos: [
             ['Beagle Meets the New Kitten', '0:48', 12750931, 'cute animals, kitten, funny, shorts'],
+            ['Beagle Sings Along to Night Ferry', '0:33', 6480291, 'night ferry, cover, cute animals, shorts'],
             ['A Day at the Beach, from a Dog’s Collar', '7:15', 1348226, 'cute animals, vlog, beach, pov'],
         ],
     },

@@ -22,6 +22,18 @@ export const PLAY_CHANNELS: ChannelSeed[] = [
                 2957730,
                 'base building, mega build, timelapse, sandbox, creative',
             ],
+            [
+                'Starfall Harbor: My First Lighthouse',
+                '26:40',
+                2318604,
+                'starfall harbor, open world, new games, base building',
+            ],
+            [
+                'I Built the Map from The Last Cartographer',
+                '19:03',
+                1873316,
+                'the last cartographer, mega build, adventure',
+            ],
             ['This Door Should Not Be Possible', '0:37', 8120455, 'shorts, building tips, secret door, funny moments'],
             [
                 'Community Build Night',
@@ -132,6 +144,13 @@ export const PLAY_CHANNELS: ChannelSeed[] = [
         boilerplate: 'low tide radio, lofi',
         videos: [
             ['Rainy Window Radio: Beats for Studying', 'live', 42871, 'live stream, study music, chill, live music'],
+            ['Night Ferry, Slowed for Sleep', '58:20', 1096482, 'night ferry, indie pop, chill, cover'],
+            [
+                'The Last Cartographer: Music to Draw Maps To',
+                '1:04:09',
+                764153,
+                'the last cartographer, soundtrack, adventure',
+            ],
             ['Autumn Café Jazz, Three Hours', '3:00:12', 2280146, 'jazz, study music, chill, playlist'],
         ],
     },
@@ -183,6 +202,7 @@ export const PLAY_CHANNELS: ChannelSeed[] = [
         boilerplate: 'desk plant comedy, comedy',
         videos: [
             ['Every Meeting That Could Have Been an Email', '1:46', 6093358, 'sketch, office humor, relatable, shorts'],
+            ['The Last Cartographer, but He Has a Phone', '1:12', 2941870, 'the last cartographer, parody, sketch'],
             ['If Printers Could Talk', '0:52', 3847120, 'sketch, funny, tech, shorts'],
         ],
     },

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { instantSchema } from '@/types/record.types';
+import { trendItemSchema, type Chart } from '@/types/trends.types';
+import { videoFactsSchema } from '@/types/video.types';
+
+export type ChartRef = Pick<Chart, 'region' | 'category'>;
+
+/** What movement and Rising need of one chart on one quota day. */
+export const chartDaySchema = z.object({
+    date: z.iso.date(),
+    fetchedAt: instantSchema,
+    ranks: z.array(z.tuple([videoFactsSchema.shape.videoId, trendItemSchema.shape.rank])),
+    /** The videos that have tags, best ranked first. */
+    tagged: z.array(
+        videoFactsSchema.pick({ videoId: true, title: true, channelId: true, channelTitle: true, tags: true }),
+    ),
+});
+
+export type ChartDay = z.infer<typeof chartDaySchema>;
+
+export interface History {
+    /** Keeps a chart as its day's, unless that day has one already. */
+    record(chart: Chart): Promise<void>;
+    /** Undefined for a gap. */
+    day(chart: ChartRef, date: string): Promise<ChartDay | undefined>;
+}
