@@ -17,8 +17,9 @@ export interface FakeContent {
     chartEdition: number;
     /** Above 0, the charts are those of the made-up fortnight on that day. */
     chartDaysAgo: number;
-    /** Gives every region and category a chart of 50 synthetic videos. */
+    /** Gives every region and category a chart of `fullChartLength` synthetic videos. */
     fullCharts: boolean;
+    fullChartLength: number;
 }
 
 type Method = (query: URLSearchParams, content: FakeContent, origin: string) => FakeAnswer;
@@ -39,10 +40,10 @@ function answerWith(items: object[], query: URLSearchParams): FakeAnswer {
     return { status: 200, body: { items: asked } };
 }
 
-function chart(query: URLSearchParams, { chartEdition, chartDaysAgo, fullCharts }: FakeContent): SampleVideo[] {
+function chart(query: URLSearchParams, { chartEdition, chartDaysAgo, fullCharts, fullChartLength }: FakeContent): SampleVideo[] {
     const region = query.get('regionCode') ?? 'US';
     const category = query.get('videoCategoryId');
-    if (fullCharts) return syntheticList(`${region} ${category} ${chartEdition - chartDaysAgo}`);
+    if (fullCharts) return syntheticList(`${region} ${category} ${chartEdition - chartDaysAgo}`, SYNTHETIC_PREFIX, fullChartLength);
     return chartDaysAgo ? pastChartVideos(region, category, chartDaysAgo) : chartVideos(region, category, chartEdition);
 }
 

@@ -3,6 +3,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { CHART_SIZE } from '@/config/limits';
 import { drawArtwork } from '@/server/sample/artwork';
 import { imagePath, SAMPLE_IMAGE_ROOT, sampleImage, THUMBNAIL_SIZES } from '@/server/sample/images';
 import { FAKE_METHODS, type FakeAnswer, type FakeContent } from '@/server/testing/fakeAnswers';
@@ -48,6 +49,7 @@ const INITIAL_STATE: FakeState = {
     chartEdition: 0,
     chartDaysAgo: 0,
     fullCharts: false,
+    fullChartLength: CHART_SIZE,
     rewrite: (answer) => answer,
 };
 

@@ -37,8 +37,8 @@ export function syntheticVideo(id: string): SampleVideo {
 }
 
 /** Fifty videos. Lists with different seeds share about a third of them, as the charts of two regions do. */
-export function syntheticList(seed: string, prefix = SYNTHETIC_PREFIX): SampleVideo[] {
-    return Array.from({ length: CHART_SIZE }, (_, place) => {
+export function syntheticList(seed: string, prefix = SYNTHETIC_PREFIX, length = CHART_SIZE): SampleVideo[] {
+    return Array.from({ length }, (_, place) => {
         const name = place % 3 ? `${seed} ${place}` : `everywhere ${place}`;
         return syntheticVideo(`${prefix}-${idFor(name, ID_LENGTH - prefix.length - 1)}`);
     }).sort((a, b) => chance(seed + a.id) - chance(seed + b.id));
