@@ -48,7 +48,7 @@ export const SHELF_MEGABYTES: Record<Shelf, number> = {
     chart: 96,
     search: 8,
     topic: 64,
-    chartDay: 512,
+    chartDay: 768,
     note: 8,
 };
 

@@ -1,4 +1,5 @@
 import { DAY_MS, RETENTION_MS } from '@/config/limits';
+import { countTags } from '@/lib/utils/tagCounts';
 import type { ChartDay, ChartRef, History } from '@/server/history/history.types';
 import { daysBefore, quotaDay } from '@/server/quota/quotaDay';
 import type { Chart } from '@/types/trends.types';
@@ -10,20 +11,21 @@ export const chartName = ({ region, category }: ChartRef): string => `${region}:
 
 export const dateOfChart = ({ fetchedAt }: Chart): string => quotaDay(Date.parse(fetchedAt)).date;
 
-export const toChartDay = (chart: Chart): ChartDay => ({
-    date: dateOfChart(chart),
-    fetchedAt: chart.fetchedAt,
-    ranks: chart.items.map(({ videoId, rank }) => [videoId, rank]),
-    tagged: chart.items
-        .filter(({ tags }) => tags.length)
-        .map(({ videoId, title, channelId, channelTitle, tags }) => ({
+export function toChartDay(chart: Chart): ChartDay {
+    const tagged = chart.items.filter(({ tags }) => tags.length);
+    return {
+        date: dateOfChart(chart),
+        fetchedAt: chart.fetchedAt,
+        ranks: chart.items.map(({ videoId, rank }) => [videoId, rank]),
+        videos: tagged.map(({ videoId, title, channelId, channelTitle }) => ({
             videoId,
             title,
             channelId,
             channelTitle,
-            tags,
         })),
-});
+        tags: countTags(tagged).map(({ key, tag, videos }) => [key, tag, videos.map((video) => tagged.indexOf(video))]),
+    };
+}
 
 /** A chart's last `count` recorded days, newest first. With `before`, only days before that date. */
 export async function latestDays(

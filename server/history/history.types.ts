@@ -12,9 +12,9 @@ export const chartDaySchema = z.object({
     fetchedAt: instantSchema,
     ranks: z.array(z.tuple([videoFactsSchema.shape.videoId, trendItemSchema.shape.rank])),
     /** The videos that have tags, best ranked first. */
-    tagged: z.array(
-        videoFactsSchema.pick({ videoId: true, title: true, channelId: true, channelTitle: true, tags: true }),
-    ),
+    videos: z.array(videoFactsSchema.pick({ videoId: true, title: true, channelId: true, channelTitle: true })),
+    /** Each tag's key, its spelling and its places in `videos`. Folding a fortnight's tags anew would be slow. */
+    tags: z.array(z.tuple([z.string(), z.string(), z.array(z.number())])),
 });
 
 export type ChartDay = z.infer<typeof chartDaySchema>;

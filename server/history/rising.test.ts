@@ -1,4 +1,5 @@
 import { tagKey } from '@/lib/utils/tagCounts';
+import { toChartDay } from '@/server/history/chartDays';
 import { isFillerTag } from '@/server/history/fillerTags';
 import { compareDays } from '@/server/history/rising';
 
@@ -19,7 +20,9 @@ function compare(days, uses) {
                     tags,
                 })),
             );
-    return compareDays(days.toReversed().map((day) => ({ date: dateOf(day), tagged: videosOn(day) })));
+    return compareDays(
+        days.toReversed().map((day) => toChartDay({ fetchedAt: `${dateOf(day)}T19:00:00Z`, items: videosOn(day) })),
+    );
 }
 const summary = (list) => list.map(({ tag, channels, channelsBefore }) => `${tag} ${channels} ${channelsBefore}`);
 
@@ -45,6 +48,20 @@ test('a channel counts once in a span, however many videos, days and spellings i
     expect(entry).toMatchObject({ tag: 'Chess', channels: 3, channelsBefore: 1 });
     expect(entry.byDay).toEqual([0, 1, 0, 0, 0, 0, 0, 2, 2, 2, 2, 2, 3, 2]);
     expect(entry.videos.map(({ videoId }) => videoId)).toEqual(['a14', 'b14', 'c13']);
+});
+
+test('a tag is shown without its # if any day has it so', () => {
+    expect(
+        summary(
+            compare(
+                [1, 2],
+                [
+                    [1, 'a', 'Chess'],
+                    [2, 'b', '#chess'],
+                ],
+            ).common,
+        ),
+    ).toEqual(['Chess 2 0']);
 });
 
 test.each([

@@ -40,10 +40,14 @@ function answerWith(items: object[], query: URLSearchParams): FakeAnswer {
     return { status: 200, body: { items: asked } };
 }
 
-function chart(query: URLSearchParams, { chartEdition, chartDaysAgo, fullCharts, fullChartLength }: FakeContent): SampleVideo[] {
+function chart(
+    query: URLSearchParams,
+    { chartEdition, chartDaysAgo, fullCharts, fullChartLength }: FakeContent,
+): SampleVideo[] {
     const region = query.get('regionCode') ?? 'US';
     const category = query.get('videoCategoryId');
-    if (fullCharts) return syntheticList(`${region} ${category} ${chartEdition - chartDaysAgo}`, SYNTHETIC_PREFIX, fullChartLength);
+    if (fullCharts)
+        return syntheticList(`${region} ${category} ${chartEdition - chartDaysAgo}`, SYNTHETIC_PREFIX, fullChartLength);
     return chartDaysAgo ? pastChartVideos(region, category, chartDaysAgo) : chartVideos(region, category, chartEdition);
 }
 
