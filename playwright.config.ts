@@ -16,6 +16,8 @@ export default defineConfig({
         locale: 'en-US',
         timezoneId: 'UTC',
         permissions: ['clipboard-read', 'clipboard-write'],
+        // Each test would fill the worker's cache anew. The tests of the installed app turn it on.
+        serviceWorkers: 'block',
         actionTimeout: 15_000,
         screenshot: 'only-on-failure',
         // No name resolves, so a stray request fails its test without leaving the machine.

@@ -44,8 +44,7 @@ function sidewaysOverflow(page) {
             return frame && (left < frame.left - 1 || right > frame.right + 1);
         };
         const cutOff = [...document.querySelectorAll('[dir="auto"], button, input')]
-            // A row of choices scrolls sideways by design.
-            .filter((element) => !element.closest('[aria-hidden="true"], [inert], [role="radiogroup"]'))
+            .filter((element) => !element.closest('[aria-hidden="true"], [inert]'))
             .filter((element) => element.checkVisibility() && isCutOff(element))
             .map((element) => element.getAttribute('aria-label') ?? element.textContent);
         return document.documentElement.scrollWidth > innerWidth ? ['the page', ...cutOff] : cutOff;
@@ -71,9 +70,9 @@ const SETUPS = [
         checks: [accessProblems, doubleTextProblems],
     },
     {
-        name: 'dark theme at 320 px',
+        name: 'dark theme at 320 px, and 200% text',
         options: { colorScheme: 'dark', viewport: { width: 320, height: 640 } },
-        checks: [accessProblems],
+        checks: [accessProblems, doubleTextProblems],
     },
 ];
 

@@ -1,3 +1,6 @@
+import { readFile } from 'node:fs/promises';
+
+import { doubleTap } from '@/e2e/support/app';
 import { expect, test } from '@/e2e/support/fixtures';
 import { LARGE_PREFIX, syntheticId } from '@/server/testing/syntheticVideos';
 
@@ -27,6 +30,18 @@ test('a shared link becomes copied tags and an estimate that survives a reload',
     await expect(app.text('Today')).toBeVisible();
     await expect(app.all('history-row')).toContainText(/Sponsor quote.*\$1,926\.75/);
     expect(youtube.calls()).toHaveLength(1);
+});
+
+test('a double tap on a recent lookup opens it, and presses nothing on its card', async ({ app, page }) => {
+    for (const [count, videoId] of ['sampleBread', 'sampleShort', 'sampleNoTag'].entries()) {
+        await app.extract(videoId);
+        await expect(app.all('recent-row')).toHaveCount(count + 1);
+    }
+    await page.reload();
+    await app.writeClipboard('untouched');
+    await doubleTap(app.all('recent-row').nth(2));
+    await expect(app.all('tag-chip')).toHaveCount(15);
+    expect(await app.readClipboard()).toBe('untouched');
 });
 
 test('a tag copies alone', async ({ app }) => {
@@ -132,4 +147,55 @@ test('clearing a card while its video joins the recent lookups keeps the list wh
     await devtools.send('Emulation.setCPUThrottlingRate', { rate: 4 });
     for (let serial = 0; serial < 14; serial += 1) await lookUp(serial);
     await expect(app.all('recent-row').nth(3)).toBeVisible();
+});
+
+test.describe('on a small phone', () => {
+    test.use({ viewport: { width: 360, height: 640 } });
+
+    test('Paste shows the count, Copy all tags and the first tag without scrolling', async ({ app }) => {
+        await app.writeClipboard('https://youtu.be/sampleBread');
+        await app.tap('Paste');
+        for (const part of [
+            app.text('15 tags'),
+            app.button('Copy all tags'),
+            app.all('tag-chip').first(),
+            app.button('Paste'),
+        ])
+            await expect(part).toBeInViewport({ ratio: 1 });
+        await expect(app.text('You accept')).toBeHidden();
+    });
+
+    test('sent views show their revenue, wherever the calculator was scrolled', async ({ app }) => {
+        await app.goTo('Calculator');
+        await app.button('See past estimates').scrollIntoViewIfNeeded();
+        await expect(app.all('revenue')).not.toBeInViewport({ ratio: 1 });
+        await app.goTo('Tags');
+        await app.extract('sampleBread');
+        await app.tap('Send views to Calculator');
+        await expect(app.all('revenue')).toBeInViewport({ ratio: 1 });
+    });
+
+    test('a term becomes a list on the clipboard, whose meter stays in view', async ({ app, page }) => {
+        await app.goTo('Keywords');
+        await app.search('baking');
+        await app.reach('Add to My tags');
+        await app.tap('Copy my tags');
+        await expect.poll(app.readClipboard).toMatch(/^baking, /);
+        expect(await app.readClipboard()).not.toMatch(/flour lab/i);
+        await app.all('my-tag').first().hover();
+        await page.mouse.wheel(0, 2000);
+        await expect(app.field('Add a tag')).not.toBeInViewport();
+        await expect(app.text(/^\d+ of 500 characters$/)).toBeInViewport();
+    });
+});
+
+test('a quote is copied where there is no share sheet, and History downloads as a CSV', async ({ app, page }) => {
+    await app.goTo('Calculator');
+    await app.saveEstimate('800K', '=パン');
+    await app.tap('Share');
+    await expect.poll(app.readClipboard).toContain('Estimated revenue: $1,200.00');
+    await app.tap('See past estimates');
+    const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Export')]);
+    expect(download.suggestedFilename()).toMatch(/^estimates-[\d-]+\.csv$/);
+    expect(await readFile(await download.path(), 'utf8')).toMatch(/^\uFEFFLabel,.*\r\n"'=パン",800000,1\.50,1200\.00,/);
 });

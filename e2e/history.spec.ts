@@ -1,4 +1,4 @@
-import { drag, waitForStartUp } from '@/e2e/support/app';
+import { doubleTap, drag, waitForStartUp } from '@/e2e/support/app';
 import { expect, test } from '@/e2e/support/fixtures';
 
 const ESTIMATE_COUNT = 300;
@@ -66,4 +66,39 @@ test('scrolling reaches the oldest of hundreds, with only a screenful drawn', as
         await expect(app.text(`Estimate ${ESTIMATE_COUNT - 1}`)).toBeInViewport({ timeout: 200 });
     }).toPass({ intervals: [0], timeout: 90_000 });
     expect(await app.all('history-row').count()).toBeLessThan(60);
+});
+
+const storedCount = (page) =>
+    page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('estimate:')).length);
+const deleteIn = (app, label) =>
+    app
+        .all('history-row')
+        .filter({ has: app.text(label) })
+        .getByRole('button', { name: 'Delete' });
+
+test('a double tap on Delete removes one row, and one on Undo removes none', async ({ app, page }) => {
+    await doubleTap(deleteIn(app, 'Estimate 2'));
+    expect(await storedCount(page)).toBe(ESTIMATE_COUNT - 1);
+    await doubleTap(app.button('Undo'));
+    expect(await storedCount(page)).toBe(ESTIMATE_COUNT);
+    await expect(app.tab('More')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('an Undo that comes just too late lands on nothing', async ({ app, page }) => {
+    await deleteIn(app, 'Estimate 2').tap();
+    const { x, y, width, height } = await app.button('Undo').boundingBox();
+    await page.waitForFunction(() => !document.querySelector('[aria-label=Undo]'));
+    await page.waitForTimeout(300);
+    for (const share of [0.1, 0.9]) await page.touchscreen.tap(x + width * 0.8, y + height * share);
+    await page.waitForTimeout(300);
+    expect(await storedCount(page)).toBe(ESTIMATE_COUNT - 1);
+    await expect(app.tab('More')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('a double tap on Save while editing stores the change and goes nowhere', async ({ app, page }) => {
+    await app.text('Estimate 2').tap();
+    await app.field('RPM').fill('4');
+    await doubleTap(app.button('Save'));
+    await expect(app.all('revenue')).toHaveText('$1,000.00');
+    expect(await storedCount(page)).toBe(ESTIMATE_COUNT);
 });

@@ -63,7 +63,7 @@ test('every screen and the region sheet open without a network', async ({ app, c
 
 test('a chart stays, and its rows open in Tags', async ({ app, context }) => {
     await app.goTo('Trends');
-    await app.radio('Howto & Style').tap();
+    await app.choose('Category', 'Howto & Style');
     const row = app.all('trend-row').filter({ hasText: 'Crumb & Kettle' }).first();
     await expect(row).toBeVisible();
 

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { PNG } from 'pngjs';
 
+import { doubleTap } from '@/e2e/support/app';
 import { expect, test } from '@/e2e/support/fixtures';
 import { MISSING_MAXRES_ID } from '@/server/testing/fakeDataApi';
 
@@ -69,6 +70,16 @@ test.describe('thumbnails', () => {
 
         await save.tap();
         await expect(app.button('Close ad')).toBeVisible();
+    });
+
+    test('a double tap on Share opens one share sheet', async ({ app, page }) => {
+        await page.evaluate(() => {
+            window.sheetCount = 0;
+            Object.assign(navigator, { canShare: () => true, share: async () => void (window.sheetCount += 1) });
+        });
+        await doubleTap(largest(app).getByRole('button', { name: 'Share' }));
+        await page.waitForLoadState('networkidle');
+        expect(await page.evaluate(() => window.sheetCount)).toBe(1);
     });
 
     test('Share needs no ad, and copies the link where the browser has no share sheet', async ({

@@ -1,6 +1,7 @@
 // npm runs this after every install in the checkout and before every pack, and only a pack needs the build.
 // It is plain JavaScript because it can run where tsx is not installed.
 import { execSync } from 'node:child_process';
+import { copyFileSync } from 'node:fs';
 import { basename } from 'node:path';
 
 // For a git URL npm installs the tools in a temporary clone, with the second variable set, and then packs the clone.
@@ -13,4 +14,11 @@ if (isPacking) {
         process.exit(1);
     }
     execSync('npm run build --global=false --prefix .', { stdio: 'inherit' });
+
+    // Expo's prebuild insists on these as dependencies, but a tarball holds the app already built.
+    // `postpack` puts them back. A git install has read the list by now, so it gets them all the same.
+    if (process.env.npm_command === 'pack' && !basename(process.cwd()).startsWith('git-clone')) {
+        copyFileSync('package.json', 'dist/package.whole.json');
+        execSync('npm pkg delete dependencies.expo dependencies.react dependencies.react-native');
+    }
 }

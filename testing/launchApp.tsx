@@ -1,8 +1,10 @@
 import { cleanup, render } from '@testing-library/react-native';
+import { Profiler } from 'react';
 
 import Root from '@/app/Root';
 import { createLocalAnalytics, createLocalCrashReporter } from '@/lib/services/telemetry/telemetry';
 import { createFaultyAds } from '@/testing/faultyAds';
+import { noteCommit } from '@/testing/renderLog';
 import { createStandInApi } from '@/testing/standInApi';
 import { open, wait } from '@/testing/user';
 
@@ -20,7 +22,11 @@ export async function launchApp(screenName = 'Tags', { backend, ...replaced } = 
     };
 
     async function start(firstScreen) {
-        await render(<Root services={services} />);
+        await render(
+            <Profiler id="app" onRender={noteCommit}>
+                <Root services={services} />
+            </Profiler>,
+        );
         await wait();
         if (firstScreen !== 'Tags') await open(firstScreen);
     }

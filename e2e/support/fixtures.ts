@@ -8,19 +8,19 @@ import { startFakeDataApi, type FakeDataApi } from '@/server/testing/fakeDataApi
 interface Fixtures {
     /** Without a key the backend serves its sample catalogue. */
     hasKey: boolean;
+    webRoot: string;
     youtube: FakeDataApi;
     /** A restart empties the backend's cache and keeps its port, so the page keeps its storage. */
     backend: { url: string; stop(): Promise<void>; restart(options?: { hasKey: boolean }): Promise<void> };
     app: App;
 }
 
-const webRoot = resolve(process.env.WEB_ROOT ?? 'dist/web');
-
 // Chromium itself logs every refused lookup and missing picture, which the app cannot prevent.
-const MAY_BE_REFUSED = /\/(video|channel|trends|suggest|hashtags|health|sample)\b/;
+const MAY_BE_REFUSED = /\/(video|channel|trends|rising|suggest|hashtags|health|sample)\b/;
 
 export const test = base.extend<Fixtures>({
     hasKey: [true, { option: true }],
+    webRoot: [resolve(process.env.WEB_ROOT ?? 'dist/web'), { option: true }],
 
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a pattern here.
     youtube: async ({}, provide) => {
@@ -29,7 +29,7 @@ export const test = base.extend<Fixtures>({
         await youtube.close();
     },
 
-    backend: async ({ youtube, hasKey }, provide) => {
+    backend: async ({ youtube, hasKey, webRoot }, provide) => {
         const start = (port, withKey) =>
             startBackend({
                 port,

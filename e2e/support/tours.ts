@@ -61,13 +61,14 @@ export const TOURS = {
         await stop('undo', app.button('Undo'));
     },
 
-    async Trends({ app, youtube, backend }, stop) {
+    async Trends({ app }, stop) {
         await app.goTo('Trends');
         await stop('videos', app.all('trend-row').first());
-        youtube.set({ chartEdition: 1 });
-        await backend.restart();
-        await app.tap('Refresh');
-        await stop('movement', app.all('move-mark').first());
+        await app.tab('Rising').tap();
+        await stop('first day of Rising', app.text(/^1 day recorded/));
+        await app.tap(/^Category/);
+        await stop('category sheet', app.radio('Gaming'));
+        await app.tap('Close');
         await app.tap(/^Region/);
         await stop('region sheet', app.button(/^Algeria/));
         await app.tap('Close');
@@ -78,6 +79,38 @@ export const TOURS = {
         await stop('nothing to compare with', app.text('Pick a second region'));
         await app.pickRegion('United Kingdom', /^Compare with/);
         await stop('comparison', app.tab(/In both/));
+    },
+
+    async 'movement and Rising'({ app, page, backend }, stop) {
+        await backend.restart({ hasKey: false });
+        await page.reload();
+        await app.goTo('Trends');
+        await stop('movement', app.all('move-mark').first());
+        await app.tab('Rising').tap();
+        await app.all('rising-tag-row').first().getByRole('button').first().tap();
+        await stop('rising tags', app.all('tag-video').first());
+    },
+
+    async 'My tags and the calculator’s other modes'({ app }, stop) {
+        await app.tap(/^My tags/);
+        await stop('empty', app.text('Build one list from many videos'));
+        await app.goTo('Keywords');
+        await app.search('baking');
+        await app.reach('Add to My tags');
+        await stop('added', app.button('Undo'));
+        await app.field('Add a tag').fill(Array.from({ length: 6 }, (_, index) => `${index}${'W'.repeat(99)}`).join());
+        await app.tap('Add');
+        await stop('over the limit', app.text(/^Drop/));
+        await app.tap('Start over');
+        await stop('confirmation', app.button('Empty the list'));
+        await app.tap('Cancel');
+        await app.goTo('Calculator');
+        await app.tab('Views needed').tap();
+        await app.field('Earnings').fill('$149,999,999');
+        await stop('views needed', app.text('99,999,999,334'));
+        await app.tab('My RPM').tap();
+        await app.field('Views').fill('1.2K');
+        await stop('no answer', app.all('field-error'));
     },
 
     async 'Keywords and Hashtags'({ app, page, youtube }, stop) {
