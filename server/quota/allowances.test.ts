@@ -1,6 +1,8 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+
 import { HOUR_MS, MINUTE_MS } from '@/config/limits';
 import { limitsFor } from '@/server/limits';
-import { startFakeDataApi } from '@/server/testing/fakeDataApi';
 import { LOOKUPS, setUpRig, START_TIME } from '@/server/testing/rig';
 import { syntheticId } from '@/server/testing/syntheticVideos';
 
@@ -87,13 +89,15 @@ test.each(LOOKUPS)('a failed call for %s is charged', async (path) => {
 });
 
 test('a call that never reached YouTube is not charged', async () => {
-    const gone = await startFakeDataApi();
-    await gone.close();
+    // The near end of a connection is a port that refuses calls, and that no other test can take meanwhile.
+    const socket = connect(new URL(rig.fake.url).port, '127.0.0.1').unref();
+    await once(socket, 'connect');
     const backend = await rig.start({
-        youtubeApiUrl: gone.url,
+        youtubeApiUrl: `http://127.0.0.1:${socket.localPort}`,
         limits: { ...ONE_UNIT.limits, clientSearchesPerDay: 1 },
     });
     for (const path of [...LOOKUPS, SUGGEST]) expect((await backend.get(path)).outcome).toBe('502 youtube_unavailable');
+    socket.destroy();
 });
 
 test('the charts’ budget binds everyone, refunds the client and leaves videos alone', async () => {
