@@ -191,8 +191,8 @@ describe('Rising', () => {
     test('gives plain counts and a line in words, and its tags can be copied, kept and opened', async () => {
         await openRising({ US });
         expect(texts('rising-tag-row')).toEqual([
-            'rye | 9 channels, up from 2 | peak 5 a day',
-            'bread | 20 channels in 10 days | peak 3 a day',
+            '#1 | rye | 9 channels, up from 2 | peak 5 a day',
+            '#1 | bread | 20 channels in 10 days | peak 3 a day',
         ]);
         expect(
             screen.getByText(/last 5 recorded days, to 19 Dec 2026, against the 5 before\. Counts are this app’s own/),

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import ViewsAndDate from '@/components/lookup/ViewsAndDate';
 import MoveMark from '@/components/ranking/MoveMark';
+import RankBadge from '@/components/ranking/RankBadge';
 import Card from '@/components/ui/Card';
 import Picture from '@/components/ui/Picture';
 import Typography from '@/components/ui/Typography';
@@ -27,10 +28,7 @@ export default function RankedRow({ row, testID, showsWholeTitle = false, onOpen
             className="flex-row items-center gap-2 p-2"
         >
             <View className="min-w-8 items-center gap-0.5">
-                <Typography
-                    variant="badge"
-                    className="min-w-8 overflow-hidden rounded-full bg-page py-2 text-center"
-                >{`#${video.rank}`}</Typography>
+                <RankBadge rank={video.rank} />
                 {move !== undefined && <MoveMark move={move} />}
             </View>
             <Picture url={video.thumbUrl} className="aspect-video w-[30%] max-w-36 rounded-lg">

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import AddTagButton from '@/components/myTags/AddTagButton';
+import RankBadge from '@/components/ranking/RankBadge';
 import TagVideoRow from '@/components/ranking/TagVideoRow';
 import Card from '@/components/ui/Card';
 import GlyphButton from '@/components/ui/GlyphButton';
@@ -12,6 +13,7 @@ import type { TagListRow } from '@/lib/utils/rankedRows';
 
 interface TagRowCardProps {
     row: Pick<TagListRow, 'key' | 'tag' | 'usage' | 'videos'>;
+    rank?: number;
     testID: string;
     actions: RowActions;
     /** The picture of its counts. */
@@ -19,12 +21,17 @@ interface TagRowCardProps {
 }
 
 /** A counted tag, which opens to its videos. */
-export default function TagRowCard({ row, testID, actions, children }: TagRowCardProps): ReactNode {
+export default function TagRowCard({ row, rank, testID, actions, children }: TagRowCardProps): ReactNode {
     const { key, tag, usage, videos } = row;
     const isOpen = actions.open.keys.includes(key);
     return (
         <Card testID={testID} className="">
             <View className="flex-row pr-1">
+                {rank && (
+                    <View className="-mr-2 justify-center pl-2">
+                        <RankBadge rank={rank} />
+                    </View>
+                )}
                 <Tappable
                     aria-expanded={isOpen}
                     accessibilityHint="Shows its videos"

@@ -4,19 +4,17 @@ import RegionSheet, { type RegionSheetProps } from '@/components/regions/RegionS
 import PickerButton, { type PickerLook } from '@/components/ui/PickerButton';
 import { regionFlag, regionName } from '@/lib/utils/regions';
 
-interface RegionButtonProps extends Omit<RegionSheetProps, 'onClose'>, PickerLook {
-    /** Stands before the region's name. */
-    prefix?: string;
-}
+type RegionButtonProps = Omit<RegionSheetProps, 'onClose'> & PickerLook;
 
-export default function RegionButton({ onHero, variant, prefix = '', ...sheet }: RegionButtonProps): ReactNode {
+export default function RegionButton({ onHero, variant, icon, ...sheet }: RegionButtonProps): ReactNode {
     const { title, chosen } = sheet;
     return (
         <PickerButton
             onHero={onHero}
             variant={variant}
+            icon={icon}
             name={`${title}: ${chosen ? regionName(chosen) : 'a region'}`}
-            shown={chosen ? `${prefix}${regionFlag(chosen)}  ${regionName(chosen)}` : `${title} a region`}
+            shown={chosen ? `${regionFlag(chosen)}  ${regionName(chosen)}` : `${title} a region`}
             renderSheet={(onClose) => <RegionSheet {...sheet} onClose={onClose} />}
         />
     );

@@ -7,8 +7,6 @@ import Segments from '@/components/ui/Segments';
 import StatusView from '@/components/ui/StatusView';
 import Typography from '@/components/ui/Typography';
 import type { Trends } from '@/hooks/trends/useTrends';
-import { useToday } from '@/hooks/ui/useToday';
-import { showMoment } from '@/lib/utils/dates';
 import { regionName } from '@/lib/utils/regions';
 
 const SUBJECTS = [
@@ -18,13 +16,12 @@ const SUBJECTS = [
 
 export default function ComparePanel({ trends }: { trends: Trends }): ReactNode {
     const { region, otherRegion, otherChart, recent, comparison, compareBy, part, adjust } = trends;
-    const today = useToday();
     return (
         <>
             <View className="flex-row gap-2">
                 <RegionButton
                     title="Compare with"
-                    prefix="vs "
+                    icon="git-compare-outline"
                     chosen={otherRegion}
                     except={region}
                     recent={recent}
@@ -49,7 +46,7 @@ export default function ComparePanel({ trends }: { trends: Trends }): ReactNode 
                     advice="See the videos and tags that both charts share, and those in only one."
                 />
             )}
-            {comparison && otherChart.record && (
+            {comparison && (
                 <>
                     <Segments
                         label="Overlap"
@@ -62,7 +59,7 @@ export default function ComparePanel({ trends }: { trends: Trends }): ReactNode 
                         onChange={(next) => adjust({ part: next })}
                     />
                     <Typography variant="caption" tone="muted">
-                        {`${comparison.caption} ${otherRegion} as of ${showMoment(otherChart.record.fetchedAt, today)}.`}
+                        {comparison.caption}
                     </Typography>
                 </>
             )}

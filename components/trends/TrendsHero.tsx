@@ -11,6 +11,7 @@ import { REGION_FALLBACK_NOTICE } from '@/data/notices';
 import type { Trends } from '@/hooks/trends/useTrends';
 import { useToday } from '@/hooks/ui/useToday';
 import { showMoment } from '@/lib/utils/dates';
+import type { FetchedRecord } from '@/types/record.types';
 
 const CATEGORIES = [
     { value: undefined, label: 'Overall' },
@@ -27,9 +28,12 @@ const LENGTHS = [
 export default function TrendsHero({ trends }: { trends: Trends }): ReactNode {
     const { region, recent, isFallback, category, view, length, shown, adjust } = trends;
     const today = useToday();
+    const asOf = ({ fetchedAt }: FetchedRecord): string => `as of ${showMoment(fetchedAt, today)}`;
+    const other = trends.otherChart.record;
+    const dating = shown.record ? `Trending ${asOf(shown.record)}.` : 'Trending videos.';
     const lines = [
         isFallback && REGION_FALLBACK_NOTICE,
-        `${shown.record ? `Trending as of ${showMoment(shown.record.fetchedAt, today)}` : 'Trending videos'}. Views are worldwide.`,
+        `${dating} ${other ? `${other.region} ${asOf(other)}.` : 'Views are worldwide.'}`,
     ];
     // The history is kept for whole charts only.
     const hasLength = view !== 'rising';

@@ -11,7 +11,7 @@ export default function TrendsRowView({ row, actions }: { row: TrendsRow; action
     if (row.kind === 'mix') return <CategoryMix shares={row.shares} />;
     if (row.kind !== 'rising') return <ListRowView row={row} actions={actions} videoTestID="trend-row" />;
     return (
-        <TagRowCard row={row} testID="rising-tag-row" actions={actions}>
+        <TagRowCard row={row} rank={row.rank} testID="rising-tag-row" actions={actions}>
             {row.points.length > 1 && <TrendLine points={row.points} />}
         </TagRowCard>
     );

@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
-import Glyph from '@/components/ui/Glyph';
+import Glyph, { type GlyphName } from '@/components/ui/Glyph';
 import Tappable from '@/components/ui/Tappable';
 import Typography from '@/components/ui/Typography';
 
 export interface PickerLook {
     onHero?: boolean;
     variant?: 'title' | 'heading' | 'label';
+    icon?: GlyphName;
     disabled?: boolean;
 }
 
@@ -19,7 +20,7 @@ interface PickerButtonProps extends PickerLook {
 
 /** The current choice, which opens a sheet to choose another. */
 export default function PickerButton(props: PickerButtonProps): ReactNode {
-    const { name, shown, renderSheet, onHero = false, variant = 'label', disabled = false } = props;
+    const { name, shown, renderSheet, icon, onHero = false, variant = 'label', disabled = false } = props;
     const [isOpen, setIsOpen] = useState(false);
     const tone = onHero ? 'on-hero' : 'ink';
     const box = onHero ? 'border-on-hero/20 bg-on-hero/15' : 'border-outline bg-page';
@@ -29,9 +30,10 @@ export default function PickerButton(props: PickerButtonProps): ReactNode {
                 aria-label={name}
                 disabled={disabled}
                 onPress={() => setIsOpen(true)}
-                className={`min-h-11 shrink grow flex-row items-center justify-between gap-1 rounded-xl border px-3 active:opacity-70 ${box} ${disabled ? 'opacity-40' : ''}`}
+                className={`min-h-11 shrink grow flex-row items-center gap-1.5 rounded-xl border px-3 active:opacity-70 ${box} ${disabled ? 'opacity-40' : ''}`}
             >
-                <Typography variant={variant} tone={tone} numberOfLines={1} className="shrink">
+                {icon && <Glyph name={icon} tone={tone} size={18} />}
+                <Typography variant={variant} tone={tone} numberOfLines={1} className="shrink grow">
                     {shown}
                 </Typography>
                 <Glyph name="chevron-down-outline" tone={tone} size={18} />

@@ -18,7 +18,7 @@ export default function SheetOption({ label, isChosen, emblem, code, ...tappable
             className={`min-h-12 flex-row items-center gap-3 rounded-xl px-3 active:opacity-60 ${isChosen ? 'bg-card' : ''}`}
         >
             {emblem && <Typography variant="title">{emblem}</Typography>}
-            <Typography variant="heading" className="flex-1">
+            <Typography variant="heading" className="min-w-0 flex-1">
                 {label}
             </Typography>
             {isChosen && <Glyph name="checkmark-outline" tone="link" />}

@@ -5,7 +5,7 @@ import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { useToolkit } from '@/context/toolkit';
 import { useComeback } from '@/hooks/lookup/useComeback';
 import { failureKind } from '@/lib/services/backend/lookupFailure';
-import { lookupQuery } from '@/lib/services/lookups/lookupQuery';
+import { isCurrent, lookupQuery } from '@/lib/services/lookups/lookupQuery';
 import type { LookupSource } from '@/lib/services/lookups/lookupSources';
 import type { LookupStatus } from '@/types/lookup.types';
 import type { FetchedRecord } from '@/types/record.types';
@@ -56,7 +56,10 @@ export function useLookup<T extends FetchedRecord>(
     const repeat = (): void => void (key !== undefined && refetch({ cancelRefetch: false }));
     useComeback(() => {
         const neverArrived = refusal === 'offline' || refusal === 'unreachable';
-        if (source.isScarce ? neverArrived : refusal !== 'notFound') repeat();
+        const isSettled = refusal
+            ? refusal === 'notFound'
+            : !data?.heldBack && record && isCurrent(source, key ?? '', record);
+        if (source.isScarce ? neverArrived : !isSettled) repeat();
     });
 
     async function refresh(): Promise<T | undefined> {

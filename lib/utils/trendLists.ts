@@ -10,6 +10,7 @@ import type { RisingReport, RisingTag } from '@/types/rising.types';
 export interface RisingRow {
     key: string;
     kind: 'rising';
+    rank: number;
     tag: string;
     usage: string;
     points: DayCount[];
@@ -51,22 +52,25 @@ export function listSharedTags(videos: readonly RankedVideo[], showsMix: boolean
 
 /** The rising tags, then the most used. Copying takes the rising ones, or the most used until there are any. */
 export function listRisingTags({ days, rising, common }: RisingReport): TagList {
-    const rowOf = (list: string, { tag, byDay, videos }: RisingTag, usage: string): RisingRow => ({
+    const rowOf = (list: string, { tag, byDay, videos }: RisingTag, index: number, usage: string): RisingRow => ({
         key: `${list} ${tagKey(tag)}`,
         kind: 'rising',
+        rank: index + 1,
         tag,
         usage,
-        points: days.map((day, index) => ({ day, channels: byDay[index] ?? 0 })),
+        points: days.map((day, position) => ({ day, channels: byDay[position] ?? 0 })),
         videos,
     });
     const channels = (entry: RisingTag): string => showCountOf(entry.channels, 'channel');
     const span = showCountOf(days.length, 'day');
     return {
         rows: [
-            ...rising.map((entry) => rowOf('rising', entry, `${channels(entry)}, up from ${entry.channelsBefore}`)),
+            ...rising.map((entry, index) =>
+                rowOf('rising', entry, index, `${channels(entry)}, up from ${entry.channelsBefore}`),
+            ),
             ...section(
                 headingRow('Most used so far'),
-                common.map((entry) => rowOf('common', entry, `${channels(entry)} in ${span}`)),
+                common.map((entry, index) => rowOf('common', entry, index, `${channels(entry)} in ${span}`)),
             ),
         ],
         topTags: leadingTagsThatFit((rising.length ? rising : common).map(({ tag }) => tag)),

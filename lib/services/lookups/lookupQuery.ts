@@ -17,6 +17,10 @@ export interface LookupQuery<T> {
     queryFn: (context: QueryFunctionContext) => Promise<Found<T>>;
 }
 
+/** A sample is always asked for again, since the backend may have been given a key. */
+export const isCurrent = <T extends FetchedRecord>(source: LookupSource<T>, key: string, copy: T): boolean =>
+    isFresh(copy.fetchedAt, source.freshForMs) && !copy.sample && !source.isSuperseded?.(key, copy);
+
 /**
  * The offline-first rule: show the saved copy at once, then ask the backend if the copy is stale or the query has
  * been invalidated, as it is by Refresh and by a failure. A failure rejects and leaves the copy as the query's data,
@@ -25,15 +29,12 @@ export interface LookupQuery<T> {
 export function lookupQuery<T extends FetchedRecord>(source: LookupSource<T>, key: string): LookupQuery<T> {
     const queryKey = ['lookup', source.subject, key];
 
-    // A sample is always asked for again, since the backend may have been given a key.
-    const isCurrent = (copy: T): boolean =>
-        isFresh(copy.fetchedAt, source.freshForMs) && !copy.sample && !source.isSuperseded?.(key, copy);
-
     async function queryFn({ client }: QueryFunctionContext): Promise<Found<T>> {
         const { isInvalidated, data: shown } = client.getQueryState<Found<T>>(queryKey) ?? {};
         const mustAsk = isInvalidated || (shown?.heldBack !== undefined && !source.isScarce);
         const saved = await source.copies.read(key);
-        if (saved && !mustAsk && (isCurrent(saved) || !onlineManager.isOnline())) return { ...shown, record: saved };
+        if (saved && !mustAsk && (isCurrent(source, key, saved) || !onlineManager.isOnline()))
+            return { ...shown, record: saved };
 
         // Where the storage fails, what is on screen is the only copy.
         const copy = saved ?? (shown?.record && !isPastRetention(shown.record.fetchedAt) ? shown.record : undefined);
