@@ -11,12 +11,15 @@ import { SERVER_BUNDLE } from '@/scripts/buildServer';
 import { STORE_FILE } from '@/server/store/format';
 import { LOOKUPS, setUpRig, START_TIME, until } from '@/server/testing/rig';
 
+const children = [];
+// Declared before the rig's own, so that no backend is still using the folder when that goes.
+afterEach(() => Promise.all(children.splice(0).map((child) => child.kill('SIGKILL') && once(child, 'exit'))));
+
 const rig = setUpRig();
 const [VIDEO, , , SUGGEST] = LOOKUPS;
 // The clock stands still here too, so that no test runs across midnight.
 const CLOCK = `data:text/javascript,Date.now=()=>${Date.parse(START_TIME)}`;
 let built;
-let children;
 
 beforeAll(() => {
     built = mkdtempSync(join(tmpdir(), 'built-'));
@@ -24,7 +27,6 @@ beforeAll(() => {
     buildSync({ ...SERVER_BUNDLE, outfile: join(built, 'server.mjs') });
 });
 afterAll(() => rmSync(built, { recursive: true }));
-beforeEach(() => void (children = []));
 
 function launch(dotEnv, { env, wrapper = [] } = {}) {
     writeFileSync(join(rig.folder, '.env'), dotEnv);
@@ -34,7 +36,6 @@ function launch(dotEnv, { env, wrapper = [] } = {}) {
     children.push(child);
     return { child, errors: text(child.stderr), exitCode: once(child, 'exit').then(([code]) => code) };
 }
-afterEach(() => children.forEach((child) => child.kill('SIGKILL')));
 
 async function launchWithKey(settings = '', options = {}) {
     const api = `YOUTUBE_API_KEY=${rig.fake.key}\nYOUTUBE_API_URL=${rig.fake.url}`;
