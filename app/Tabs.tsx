@@ -39,7 +39,7 @@ function tabFor(home: keyof HomeRoutes, label: string, icon: GlyphName) {
     return { name: `${home}Tab` as const, options, component: TabContent };
 }
 
-const TABS = [
+const TAB_SCREENS = [
     tabFor('Tags', 'Tags', 'pricetags-outline'),
     tabFor('Calculator', 'Calculator', 'calculator-outline'),
     tabFor('Keywords', 'Keywords', 'key-outline'),
@@ -77,7 +77,7 @@ export default function Tabs(): ReactNode {
                 tabPress: () => void (navigation.isFocused() || offerInterstitial()),
             })}
         >
-            {TABS.map((tab) => (
+            {TAB_SCREENS.map((tab) => (
                 <Tab.Screen key={tab.name} {...tab} />
             ))}
         </Tab.Navigator>

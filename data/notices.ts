@@ -12,7 +12,7 @@ export const INDEPENDENCE_NOTICE =
 
 export const PRIVACY_NOTICE: readonly string[] = [
     'There is no account. Your estimates, tags, settings and recent lookups are stored on this device and in its backups, never with us.',
-    'What you look up goes to our server, which asks YouTube API Services and keeps the public answer for up to 30 days, with no link to you. To share the daily limit fairly, it counts requests under a scrambled form of your network address, until the day ends.',
+    'What you look up goes to our server, which asks YouTube API Services and keeps the question and its public answer for up to 30 days, with no link to you. To share the daily limit fairly, it counts requests under a scrambled form of your network address, until the day ends.',
     'Images load straight from Google, which sees your network address.',
     'Usage events and crash reports name a screen, an action or a kind of error. They never hold an identifier or anything you typed, and in this version they do not leave the device.',
 ];

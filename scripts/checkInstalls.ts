@@ -97,10 +97,12 @@ async function checkPackedInstall(): Promise<void> {
     run(clone, 'npm', 'ci');
     assert.ok(!existsSync(join(clone, 'dist')), 'A plain npm ci ran the build');
     run(clone, 'npm', 'pack', '--pack-destination', scratch);
+    run(clone, 'git', 'diff', '--exit-code');
     rmSync(clone, { recursive: true });
 
     const prefix = join(scratch, 'packed');
     run(scratch, 'npm', 'install', '--prefix', prefix, `./${name}-${version}.tgz`);
+    assert.ok(!existsSync(join(prefix, 'node_modules/react-native')), "The package pulls the app's libraries");
     await checkCommand(prefix);
 }
 

@@ -1,6 +1,6 @@
-type Listener = (state: { isConnected: boolean | null }) => void;
+type OnChange = (state: { isConnected: boolean | null }) => void;
 
-const listeners = new Set<Listener>();
+const listeners = new Set<OnChange>();
 
 /** The phone's network. Null while the phone cannot tell. */
 export const connection: { isConnected: boolean | null } = { isConnected: true };
@@ -12,7 +12,7 @@ export function setConnected(isConnected: boolean | null): void {
 
 export const netInfo = {
     configure: (): void => undefined,
-    addEventListener(listener: Listener): () => void {
+    addEventListener(listener: OnChange): () => void {
         listeners.add(listener);
         listener(connection);
         return () => listeners.delete(listener);

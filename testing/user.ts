@@ -4,7 +4,7 @@ import { setConnected } from '@/testing/connection';
 import { emit } from '@/testing/device';
 import { linkTo } from '@/testing/records';
 
-const TABS = ['Tags', 'Calculator', 'Keywords', 'Trends', 'More'];
+const TAB_NAMES = ['Tags', 'Calculator', 'Keywords', 'Trends', 'More'];
 const CONTROLS = /^(button|tab|radio|checkbox|switch|link)$/;
 
 // Effects run only as an act ends, and each round of them can start timers of its own.
@@ -58,7 +58,7 @@ export async function type(label, text) {
 
 /** Opens a tab, or a screen of the More menu. */
 export async function open(name) {
-    if (TABS.includes(name)) return tap(name);
+    if (TAB_NAMES.includes(name)) return tap(name);
     await tap('More');
     if (screen.queryByLabelText('Back')) await tap('Back');
     await tap(name);
