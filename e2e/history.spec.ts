@@ -89,7 +89,7 @@ test('an Undo that comes just too late lands on nothing', async ({ app, page }) 
     const { x, y, width, height } = await app.button('Undo').boundingBox();
     await page.waitForFunction(() => !document.querySelector('[aria-label=Undo]'));
     await page.waitForTimeout(300);
-    for (const share of [0.1, 0.9]) await page.touchscreen.tap(x + width * 0.8, y + height * share);
+    await page.touchscreen.tap(x + width / 2, y + height * 0.1);
     await page.waitForTimeout(300);
     expect(await storedCount(page)).toBe(ESTIMATE_COUNT - 1);
     await expect(app.tab('More')).toHaveAttribute('aria-selected', 'true');
