@@ -17,6 +17,7 @@ const tagChoiceSchema = z.object({
     origin: z.enum(['typed', 'trends', 'video']),
     /** The date of the YouTube data that the tag came from. */
     datedAt: instantSchema,
+    sample: fetchedRecordSchema.shape.sample,
 });
 
 export const myTagsSchema = z.object({

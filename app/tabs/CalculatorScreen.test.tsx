@@ -124,6 +124,19 @@ describe('saving', () => {
         },
     );
 
+    test('what was saved stays in view through a change of mode, and a default RPM that is refused', async () => {
+        await launchApp('Calculator');
+        await type('RPM', '2');
+        await saveEstimate('250000', 'Acme');
+        await tap('My RPM');
+        await tap('Revenue');
+        await open('Settings');
+        for (const text of ['3', '3x']) await type('Default RPM', text);
+        await open('Calculator');
+        expect([texts('revenue'), field('Label').props.value]).toEqual([['$500.00'], 'Acme']);
+        expect(control('Save')).toBeDisabled();
+    });
+
     test('the next estimate does not inherit the saved one’s label', async () => {
         await launchApp('Calculator');
         await saveEstimate('1000', 'First');
@@ -173,6 +186,45 @@ describe('editing', () => {
         if (ending === 'Save') await tap('Bring it back');
         await tap('Save');
         expect(savedViews()).toEqual([1000, 9000]);
+    });
+
+    test('Bring it back swaps with newer typing, and loses neither', async () => {
+        await launchApp('Calculator');
+        await saveEstimate('1000', 'Old');
+        await type('Views', '9000');
+        await open('History');
+        await tapText('Old');
+        await tap('Save');
+        await type('Views', '5000');
+        for (const views of ['9000', '5000']) {
+            await tap('Bring it back');
+            expect(field('Views')).toHaveDisplayValue(views);
+        }
+    });
+
+    test('keeps what was typed through a look at another row, and through Delete and Undo', async () => {
+        await editSavedEstimate();
+        await type('Label', 'Other');
+        await tap('Save as new');
+        for (const [row, views] of [
+            ['Old', '7777'],
+            ['Other', '1'],
+        ]) {
+            await open('History');
+            await tapText(row);
+            await type('Views', views);
+        }
+        await open('History');
+        await tap('Delete', all('history-row')[0]);
+        await tap('Undo');
+        for (const [row, views] of [
+            ['Old', '7777'],
+            ['Other', '1'],
+        ]) {
+            await open('History');
+            await tapText(row);
+            expect(field('Views')).toHaveDisplayValue(views);
+        }
     });
 
     test('keeps what was typed when its own row is tapped again', async () => {

@@ -19,6 +19,7 @@ import {
     tap,
     tapText,
     texts,
+    type,
     wait,
 } from '@/testing/user';
 
@@ -87,6 +88,20 @@ test('a row in Trends adds its tag, which can be removed again', async () => {
     expect(control('Copy my tags')).toBeDisabled();
     await tap('Undo');
     expect(await copied()).toBe('speedrun');
+});
+
+test('each removal has its own Undo, and half-typed text outlasts a change of tab', async () => {
+    await launchApp();
+    await tap(/^My tags/);
+    await submit('Add a tag', 'one, two, three', 'Add');
+    for (const name of ['Remove one', 'Remove two', 'Undo', 'Undo']) await tap(name);
+    expect((await copied()).split(', ').sort()).toEqual(['one', 'three', 'two']);
+
+    await type('Add a tag', 'half typ');
+    await open('Trends');
+    await open('Tags');
+    await tap(/^My tags/);
+    expect(field('Add a tag')).toHaveDisplayValue('half typ');
 });
 
 test('the meter says how much to drop', async () => {

@@ -246,6 +246,13 @@ describe('a link from outside', () => {
         expect(texts('tag-chip')).toEqual(CAKE.tags);
     });
 
+    test('closes a sheet that was open', async () => {
+        await launchApp('Trends');
+        await tap(/^Region/);
+        await happen(() => emit('url', { url: deepLink(linkTo(CAKE)) }));
+        expect(screen.queryByLabelText('Search regions', { includeHiddenElements: true })).toBeNull();
+    });
+
     test('that is bad gets the field’s own error and makes no request', async () => {
         device.launchUrl = deepLink('https://www.youtube.com/playlist?list=PL01');
         const { api } = await launchApp();

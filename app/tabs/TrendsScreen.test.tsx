@@ -13,6 +13,7 @@ import {
     field,
     goOffline,
     goOnline,
+    happen,
     open,
     pickRegion,
     tap,
@@ -223,6 +224,25 @@ describe('Rising', () => {
         expect([api.calls.map(([method]) => method), all('rising-tag-row')]).toEqual([['trends', 'rising'], []]);
         await choose('Category', 'Sports');
         expect(screen.getByText('YouTube has no chart for this category here')).toBeOnTheScreen();
+    });
+
+    test('shows why today’s chart could not be fetched, and takes in the day once it is', async () => {
+        const { api } = await launchApp('Trends', { backend: { failures: { trends: 'quota' } } });
+        await tap('Rising');
+        expect(screen.getByText('Daily lookup limit reached, try later')).toBeOnTheScreen();
+        expect(screen.queryByText(/days recorded/)).toBeNull();
+
+        api.failures = {};
+        const release = api.hold('trends');
+        await tap('Retry');
+        api.histories = { US };
+        await happen(release);
+        expect(all('rising-tag-row')).toHaveLength(2);
+
+        api.stamp = { staleReason: 'quota_spent' };
+        await tap('Refresh');
+        expect(screen.getByText('Daily lookup limit reached, try later')).toBeOnTheScreen();
+        expect(all('rising-tag-row')).toHaveLength(2);
     });
 
     test('has a chart’s error, saved-copy and offline states', async () => {

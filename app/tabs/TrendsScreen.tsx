@@ -33,7 +33,7 @@ export default function TrendsScreen(): ReactNode {
     const { addTrendingTag } = useAddToMyTags();
     const actions = {
         ...useRowActions([region, category, view].join()),
-        addTag: (tag: string) => void (record && addTrendingTag(tag, record.fetchedAt)),
+        addTag: (tag: string) => void (record && addTrendingTag(tag, record)),
     };
 
     return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Meter from '@/components/ui/Meter';
 import Typography from '@/components/ui/Typography';
 import { TAG_CHARACTER_LIMIT } from '@/config/limits';
-import { showCountOf } from '@/lib/utils/figures';
+import { showCount, showCountOf } from '@/lib/utils/figures';
 import { tagCharacters } from '@/lib/utils/tagCounts';
 
 /** How many tags there are, and how much of YouTube's allowance they take. */
@@ -17,7 +17,10 @@ export default function TagMeter({ tags, isLive = false }: { tags: readonly stri
                 <Typography role="heading" variant="title">
                     {showCountOf(tags.length, 'tag')}
                 </Typography>
-                <Typography variant="caption" tone="muted">{`${used} of ${TAG_CHARACTER_LIMIT} characters`}</Typography>
+                <Typography
+                    variant="caption"
+                    tone="muted"
+                >{`${showCount(used)} of ${TAG_CHARACTER_LIMIT} characters`}</Typography>
             </View>
             <Meter share={used / TAG_CHARACTER_LIMIT} fill={excess > 0 ? 'danger' : 'orange'} />
             {excess > 0 && (

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 
 import ColourScope from '@/components/ui/ColourScope';
@@ -13,6 +14,9 @@ interface OverlayProps {
 
 /** A layer over the whole app that holds the focus while it is mounted. */
 export default function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode {
+    // A link from outside can change the screen under it.
+    const screen = use(NavigationContext);
+    useEffect(() => screen?.addListener('blur', () => onDismiss()), [screen, onDismiss]);
     return (
         <Modal
             transparent

@@ -18,7 +18,7 @@ export default function TextLink({ label, onPress, icon, hint }: TextLinkProps):
             role="link"
             accessibilityHint={hint}
             onPress={onPress}
-            className="min-h-11 min-w-11 shrink flex-row items-center gap-1 active:opacity-60"
+            className="min-h-11 min-w-11 shrink flex-row items-center gap-1 py-3 active:opacity-60"
         >
             <Typography variant="badge" tone="link" className="shrink">
                 {label}

@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useSetting, useToolkit } from '@/context/toolkit';
+import { useToolkit } from '@/context/toolkit';
 import { useCalculatorFields, type CalculatorFields } from '@/hooks/calculator/useCalculatorFields';
 import { useChangeSettings } from '@/hooks/settings/useChangeSettings';
 import { useOneAtATime } from '@/hooks/ui/useOneAtATime';
@@ -32,9 +32,8 @@ const NOT_SAVED = 'Could not save: the storage is full or unavailable. Your valu
 
 export function useCalculator(): Calculator {
     const { draft, estimates, analytics } = useToolkit();
-    const { edit, saved, setAside, arrivalCount, isSaving } = useStore(draft.state);
+    const { edit, saved, setAside, defaultRpm, arrivalCount, isSaving } = useStore(draft.state);
     const fields = useCalculatorFields();
-    const defaultRpm = useSetting('defaultRpm');
     const changeSettings = useChangeSettings();
     const estimate = fields.label.error ? undefined : fields.estimate;
     const editing = edit?.original;

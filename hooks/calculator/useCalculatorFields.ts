@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { MAX_LABEL_LENGTH } from '@/config/limits';
-import { useSetting, useToolkit } from '@/context/toolkit';
+import { useToolkit } from '@/context/toolkit';
 import { TERM_PROBLEMS } from '@/data/inputMessages';
 import { useFieldError } from '@/hooks/form/useFieldError';
 import { fieldsInView } from '@/lib/stores/calculatorDraft';
@@ -35,9 +35,9 @@ function echoViews(typed: string, views: number): string | undefined {
 
 export function useCalculatorFields(): CalculatorFields {
     const { draft } = useToolkit();
-    const fields = fieldsInView(useStore(draft.state));
-    const defaultRpm = useSetting('defaultRpm');
-    const rpmText = fields.rpm ?? defaultRpm;
+    const state = useStore(draft.state);
+    const fields = fieldsInView(state);
+    const rpmText = fields.rpm ?? state.defaultRpm;
 
     const views = parseViews(fields.views);
     const rpm = parseRpm(rpmText);

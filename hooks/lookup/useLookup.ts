@@ -16,17 +16,21 @@ export interface Lookup<T> extends LookupStatus {
     repeat: () => void;
 }
 
+interface LookupOptions {
+    /** A lookup that the user did not ask for is neither reported nor counted toward an ad. */
+    isAskedFor?: boolean;
+    /** Holds it back for now. It runs each time that the wait ends. */
+    isWaiting?: boolean;
+}
+
 const subscribeOnline = (onChange: () => void): (() => void) => onlineManager.subscribe(onChange);
 const readOnline = (): boolean => onlineManager.isOnline();
 
-/**
- * The one way to look something up: give it a key. Only the current key can fill the screen, however late other
- * replies come. A lookup that the user did not ask for is neither reported nor counted toward an ad.
- */
+/** The one way to look something up: give it a key. Only the current key can fill the screen, however late replies come. */
 export function useLookup<T extends FetchedRecord>(
     source: LookupSource<T>,
     key: string | undefined,
-    isAskedFor: boolean,
+    { isAskedFor = false, isWaiting = false }: LookupOptions,
 ): Lookup<T> {
     const { analytics, adPacing } = useToolkit();
     const navigation = useNavigation();
@@ -36,7 +40,7 @@ export function useLookup<T extends FetchedRecord>(
     // A screen that is out of view fetches and stores nothing. It catches up when it comes back.
     const { data, error, isFetching, refetch } = useQuery({
         ...query,
-        enabled: () => key !== undefined && navigation.isFocused(),
+        enabled: () => key !== undefined && !isWaiting && navigation.isFocused(),
     });
 
     const { subject } = source;

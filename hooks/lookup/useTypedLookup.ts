@@ -39,7 +39,7 @@ export function useTypedLookup<T extends FetchedRecord>(
         () => session.subscribe((now, before) => now.clearCount !== before.clearCount && setForm({ text: '' })),
         [session],
     );
-    const lookup = useLookup(source, form.key, true);
+    const lookup = useLookup(source, form.key, { isAskedFor: true });
 
     function enter(text: string): void {
         const parsed = parse(text);

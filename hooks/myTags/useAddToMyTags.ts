@@ -3,12 +3,13 @@ import { useMyTagsChange, type ChangeOutcome } from '@/hooks/myTags/useMyTagsCha
 import { feedback } from '@/lib/services/device/feedback';
 import { showCountOf } from '@/lib/utils/figures';
 import { withChoices, withVideos } from '@/lib/utils/myTagsChanges';
+import type { FetchedRecord } from '@/types/record.types';
 import type { VideoPreview } from '@/types/video.types';
 
 /** Each can be undone for a while, and resolves with whether the list now holds what was added. */
 export interface AddToMyTags {
     addVideos: (videos: readonly VideoPreview[]) => Promise<boolean>;
-    addTrendingTag: (tag: string, datedAt: string) => Promise<boolean>;
+    addTrendingTag: (tag: string, source: FetchedRecord) => Promise<boolean>;
     addTypedTags: (tags: readonly string[]) => Promise<boolean>;
 }
 
@@ -25,8 +26,12 @@ export function useAddToMyTags(): AddToMyTags {
         return outcome !== 'refused';
     }
 
-    function addTags(tags: readonly string[], origin: 'typed' | 'trends', datedAt: string): Promise<boolean> {
-        const choices = tags.map((tag) => ({ tag, isTicked: true, origin, datedAt }));
+    function addTags(
+        tags: readonly string[],
+        origin: 'typed' | 'trends',
+        { fetchedAt, sample }: FetchedRecord,
+    ): Promise<boolean> {
+        const choices = tags.map((tag) => ({ tag, isTicked: true, origin, datedAt: fetchedAt, sample }));
         const what = tags.length === 1 ? `“${tags[0]}”` : showCountOf(tags.length, 'tag');
         return change(
             (list) => withChoices(list, choices),
@@ -41,7 +46,7 @@ export function useAddToMyTags(): AddToMyTags {
                 (before, after) =>
                     `Added ${showCountOf(after.videos.length - before.videos.length, 'video')} to My tags`,
             ).then(report),
-        addTrendingTag: (tag, datedAt) => addTags([tag], 'trends', datedAt),
-        addTypedTags: (tags) => addTags(tags, 'typed', new Date().toISOString()),
+        addTrendingTag: (tag, source) => addTags([tag], 'trends', source),
+        addTypedTags: (tags) => addTags(tags, 'typed', { fetchedAt: new Date().toISOString() }),
     };
 }

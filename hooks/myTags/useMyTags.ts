@@ -32,16 +32,21 @@ export function useMyTags(): MyTagsList {
     const { myTags } = useToolkit();
     const status = useMyTagsState((state) => state.status);
     const rows = useMyTagsState((state) => state.rows);
-    const videos = useMyTagsState(({ list }) => list.videos);
+    const { videos, choices } = useMyTagsState(({ list }) => list);
     const change = useMyTagsChange();
     const { addTypedTags } = useAddToMyTags();
-    const [typing, setTyping] = useState<{ text: string; error?: string }>({ text: '' });
+    const text = useMyTagsState(({ typed }) => typed);
+    const [error, setError] = useState<string>();
+
+    function type(typed: string): void {
+        myTags.state.setState({ typed });
+        setError(undefined);
+    }
 
     async function submit(): Promise<void> {
-        const { text } = typing;
         const parsed = parseTagList(text);
-        if (!parsed.ok) return setTyping({ text, error: parsed.message });
-        if (await addTypedTags(parsed.value)) setTyping((now) => (now.text === text ? { text: '' } : now));
+        if (!parsed.ok) return setError(parsed.message);
+        if ((await addTypedTags(parsed.value)) && myTags.state.getState().typed === text) type('');
     }
 
     return {
@@ -50,8 +55,8 @@ export function useMyTags(): MyTagsList {
         ticked: tickedTags(rows),
         videoCount: videos.length,
         channelCount: new Set(videos.map(({ channelId }) => channelId)).size,
-        hasSamples: videos.some(({ sample }) => sample),
-        entry: { ...typing, change: (text) => setTyping({ text }), submit: () => void submit() },
+        hasSamples: [...videos, ...choices].some(({ sample }) => sample),
+        entry: { text, error, change: type, submit: () => void submit() },
         toggle: (row) => void change((list) => withChoices(list, [{ ...toChoice(row), isTicked: !row.isTicked }])),
         remove: ({ tag }) =>
             void change(

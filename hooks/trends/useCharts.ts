@@ -4,8 +4,8 @@ import { useSetting, useToolkit } from '@/context/toolkit';
 import { useLookup, type Lookup } from '@/hooks/lookup/useLookup';
 import { useChangeSettings } from '@/hooks/settings/useChangeSettings';
 import { useRegion, type RegionChoice } from '@/hooks/settings/useRegion';
+import { useRising, type Rising } from '@/hooks/trends/useRising';
 import { chartKey } from '@/lib/utils/chartKeys';
-import type { RisingReport } from '@/types/rising.types';
 import type { Chart } from '@/types/trends.types';
 
 export type TrendsView = 'videos' | 'rising' | 'tags' | 'compare';
@@ -14,7 +14,7 @@ export interface Charts extends Pick<RegionChoice, 'region' | 'otherRegion' | 'i
     category?: string;
     chart: Lookup<Chart>;
     otherChart: Lookup<Chart>;
-    rising: Lookup<RisingReport>;
+    rising: Rising;
     chooseRegion: (code: string) => void;
     chooseCategory: (id: string | undefined) => void;
     chooseOtherRegion: (code: string) => void;
@@ -33,11 +33,9 @@ export function useCharts(view: TrendsView): Charts {
 
     // A chart that merely opens with the tab is not one that the user asked for.
     const [askedKey, setAskedKey] = useState<string>();
-    const chart = useLookup(sources.chart, key, key === askedKey);
-    const otherChart = useLookup(sources.chart, otherKey, otherKey === askedKey);
-    // Fetching a chart is what records its day, so its history waits for it.
-    const hasAnswered = chart.record !== undefined || (chart.failure !== undefined && chart.failure !== 'notFound');
-    const rising = useLookup(sources.rising, view === 'rising' && hasAnswered ? key : undefined, false);
+    const chart = useLookup(sources.chart, key, { isAskedFor: key === askedKey });
+    const otherChart = useLookup(sources.chart, otherKey, { isAskedFor: otherKey === askedKey });
+    const rising = useRising(view === 'rising' ? key : undefined, chart);
 
     return {
         ...regions,

@@ -55,9 +55,8 @@ export function useTrends(): Trends {
     const charts = useCharts(view);
     const { chart, otherChart, rising, otherRegion } = charts;
 
-    // Until the history is asked for, the chart's own state says why there is none.
-    const shown = view === 'rising' && (rising.record || rising.failure || rising.isLoading) ? rising : chart;
-    const beside = view === 'compare' && otherRegion ? [otherChart] : shown === rising ? [chart] : [];
+    const shown = view === 'rising' ? rising : chart;
+    const beside = view === 'compare' && otherRegion ? [otherChart] : [];
 
     return {
         ...charts,

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { DEFAULT_RPM } from '@/config/limits';
 import { estimateRecords } from '@/lib/stores/estimateRecords';
 import type { EstimateListener } from '@/lib/stores/estimates';
 import { showCount } from '@/lib/utils/figures';
@@ -20,8 +21,9 @@ export interface DraftState {
     edit?: { original: Calculation; typed: Partial<DraftFields> };
     /** The estimate that was last stored from here, while it exists. Its values need no saving. */
     saved?: Calculation;
-    /** The fields that `saved` was made from, until the user types again. */
-    savedFields?: DraftFields;
+    /** The default RPM when the fields were saved, until the user types again. */
+    savedUnder?: string;
+    defaultRpm: string;
     /** An unsaved estimate that gave way to a saved edit. */
     setAside?: DraftFields;
     /** Goes up each time that another screen fills the fields. */
@@ -33,8 +35,7 @@ export interface CalculatorDraft {
     state: StoreApi<DraftState>;
     type(change: Partial<DraftFields>): void;
     startWithViews(views: number): void;
-    /** Lets a new default RPM in, unless the field holds unsaved typing. */
-    followDefaultRpm(): void;
+    followDefaultRpm(defaultRpm: string): void;
     beginEdit(original: Calculation): void;
     cancelEdit(): void;
     restoreSetAside(): void;
@@ -45,54 +46,84 @@ export interface CalculatorDraft {
 
 const BLANK: DraftFields = { mode: 'revenue', views: '', earnings: '', label: '' };
 
-export function fieldsInView({ fresh, edit }: DraftState): DraftFields {
-    if (!edit) return fresh;
-    const { views, rpm, label = '' } = edit.original;
-    return { ...BLANK, views: showCount(views), rpm, label, ...edit.typed };
+function freshInView({ fresh, savedUnder, defaultRpm }: DraftState): DraftFields {
+    // A new default replaces an RPM that has been saved, and never one that is still being worked on.
+    return savedUnder && savedUnder !== defaultRpm ? { ...fresh, rpm: undefined } : fresh;
 }
 
-const hasUnsavedTyping = ({ fresh, savedFields }: DraftState): boolean =>
-    fresh !== savedFields && [fresh.views, fresh.earnings, fresh.label].some((text) => text.trim());
+export function fieldsInView(state: DraftState): DraftFields {
+    if (!state.edit) return freshInView(state);
+    const { views, rpm, label = '' } = state.edit.original;
+    return { ...BLANK, views: showCount(views), rpm, label, ...state.edit.typed };
+}
+
+const unsavedTyping = ({ fresh, savedUnder }: DraftState): DraftFields | undefined =>
+    !savedUnder && [fresh.views, fresh.earnings, fresh.label].some((text) => text.trim()) ? fresh : undefined;
 
 /** What the calculator's fields hold, kept outside the screen because Tags, History and Settings fill them too. */
 export function createCalculatorDraft(): CalculatorDraft {
-    const state = createStore<DraftState>(() => ({ fresh: BLANK, arrivalCount: 0, isSaving: false }));
+    const state = createStore<DraftState>(() => ({
+        fresh: BLANK,
+        defaultRpm: DEFAULT_RPM,
+        arrivalCount: 0,
+        isSaving: false,
+    }));
+    /** The typing of edits that another row or a delete interrupted, by estimate ID. */
+    const interrupted = new Map<string, Partial<DraftFields>>();
     const arrive = (change: Partial<DraftState>): void =>
         state.setState(({ arrivalCount }) => ({ ...change, arrivalCount: arrivalCount + 1 }));
+
+    function keepTyping(): void {
+        const { edit } = state.getState();
+        if (edit) interrupted.set(edit.original.id, edit.typed);
+    }
 
     return {
         state,
 
         type: (change) =>
-            state.setState(({ edit, fresh, savedFields }) => {
+            state.setState((now) => {
+                const { edit, fresh, savedUnder } = now;
                 if (edit) return { edit: { ...edit, typed: { ...edit.typed, ...change } } };
+                if (change.mode) return { fresh: { ...fresh, ...change } };
                 // New values start a new estimate, which does not inherit the saved one's label.
-                return { fresh: { ...fresh, ...(fresh === savedFields && { label: '' }), ...change } };
+                return {
+                    fresh: { ...freshInView(now), ...(savedUnder && { label: '' }), ...change },
+                    savedUnder: undefined,
+                };
             }),
 
         startWithViews: (views) =>
-            arrive({ fresh: { ...BLANK, views: showCount(views) }, edit: undefined, saved: undefined }),
+            arrive({
+                fresh: { ...BLANK, views: showCount(views) },
+                edit: undefined,
+                saved: undefined,
+                savedUnder: undefined,
+            }),
 
-        followDefaultRpm() {
-            const { fresh, savedFields } = state.getState();
-            if (fresh === savedFields) state.setState({ fresh: { ...fresh, rpm: undefined, label: '' } });
-        },
+        followDefaultRpm: (defaultRpm) => state.setState({ defaultRpm }),
 
         beginEdit(original) {
-            const { edit } = state.getState();
-            arrive({ edit: { original, typed: edit?.original.id === original.id ? edit.typed : {} } });
+            keepTyping();
+            arrive({ edit: { original, typed: interrupted.get(original.id) ?? {} } });
+            interrupted.delete(original.id);
         },
 
         cancelEdit: () => state.setState({ edit: undefined }),
 
         restoreSetAside: () =>
-            state.setState(({ fresh, setAside }) => ({ fresh: setAside ?? fresh, setAside: undefined })),
+            state.setState((now) => ({
+                fresh: now.setAside ?? now.fresh,
+                setAside: unsavedTyping(now),
+                savedUnder: undefined,
+            })),
 
         followEstimate(key, now) {
             const { edit, saved } = state.getState();
             if (saved && estimateRecords.keyOf(saved) === key) state.setState({ saved: now });
-            if (edit && estimateRecords.keyOf(edit.original) === key)
-                state.setState({ edit: now && { ...edit, original: now } });
+            if (!edit || estimateRecords.keyOf(edit.original) !== key) return;
+            if (!now) keepTyping();
+            state.setState({ edit: now && { ...edit, original: now } });
         },
 
         async submit(store) {
@@ -102,11 +133,17 @@ export function createCalculatorDraft(): CalculatorDraft {
             const saved = await store().finally(() => state.setState({ isSaving: false }));
 
             // Whatever was typed during a slow write is not saved yet, and stays as it is.
-            const { edit, fresh } = state.getState();
-            const savedFields = fieldsInView(before);
-            const setAside = edit && hasUnsavedTyping(before) ? fresh : before.setAside;
+            const { edit, fresh, defaultRpm } = state.getState();
+            const setAside = (edit && unsavedTyping(before)) ?? before.setAside;
             if (edit !== before.edit || fresh !== before.fresh) state.setState({ saved });
-            else state.setState({ saved, savedFields, fresh: savedFields, edit: undefined, setAside });
+            else
+                state.setState({
+                    saved,
+                    fresh: fieldsInView(before),
+                    savedUnder: defaultRpm,
+                    edit: undefined,
+                    setAside,
+                });
             return true;
         },
     };

@@ -17,7 +17,9 @@ export function createDeviceStores(): DeviceStores {
     const cache = createLookupCache();
     const draft = createCalculatorDraft();
     const settings = createSettingsStore(cache.makeRoom);
-    settings.state.subscribe((now, before) => now.defaultRpm !== before.defaultRpm && draft.followDefaultRpm());
+    settings.state.subscribe(
+        (now, before) => now.defaultRpm !== before.defaultRpm && draft.followDefaultRpm(now.defaultRpm),
+    );
     return {
         cache,
         settings,

@@ -7,12 +7,20 @@ import { NO_TAGS, reverted, withoutExpired } from '@/lib/utils/myTagsChanges';
 import { myTagRows, type MyTagRow } from '@/lib/utils/myTagsRows';
 import type { MyTags } from '@/types/myTags.types';
 
+interface Undoable {
+    description: string;
+    before: MyTags;
+    after: MyTags;
+}
+
 export interface MyTagsState {
     status: 'unopened' | 'open' | 'failed';
     list: MyTags;
     rows: MyTagRow[];
-    /** The last addition or removal, while it can be undone. */
-    undoable?: { description: string; before: MyTags; after: MyTags };
+    /** Additions and removals that are still within their undo time. The latest is last. */
+    undoable: Undoable[];
+    /** What is typed in the field, which outlives the screen. */
+    typed: string;
 }
 
 /** `change` and `undo` reject, changing nothing, when the storage fails. */
@@ -29,7 +37,13 @@ export interface MyTagsStore {
 }
 
 export function createMyTagsStore(makeRoom: () => Promise<boolean>): MyTagsStore {
-    const state = createStore<MyTagsState>(() => ({ status: 'unopened', list: NO_TAGS, rows: [] }));
+    const state = createStore<MyTagsState>(() => ({
+        status: 'unopened',
+        list: NO_TAGS,
+        rows: [],
+        undoable: [],
+        typed: '',
+    }));
 
     function publish(list: MyTags): void {
         // Every return to the app reads the list again, and ranking 50 videos' tags is not free.
@@ -46,12 +60,14 @@ export function createMyTagsStore(makeRoom: () => Promise<boolean>): MyTagsStore
         publish,
         makeRoom,
     });
-    let undoTimer: ReturnType<typeof setTimeout> | undefined;
 
-    function offerUndo(undoable: MyTagsState['undoable']): void {
-        clearTimeout(undoTimer);
-        if (undoable) undoTimer = setTimeout(() => offerUndo(undefined), UNDO_MS);
-        state.setState({ undoable });
+    const withdraw = (entry: Undoable): void =>
+        state.setState(({ undoable }) => ({ undoable: undoable.filter((other) => other !== entry) }));
+
+    function offerUndo(change: Undoable): void {
+        const entry = { ...change };
+        state.setState(({ undoable }) => ({ undoable: [...undoable, entry] }));
+        setTimeout(() => withdraw(entry), UNDO_MS);
     }
 
     const open = (): Promise<void> =>
@@ -76,9 +92,9 @@ export function createMyTagsStore(makeRoom: () => Promise<boolean>): MyTagsStore
         },
 
         async undo() {
-            const { undoable } = state.getState();
+            const undoable = state.getState().undoable.at(-1);
             if (!undoable) return;
-            offerUndo(undefined);
+            withdraw(undoable);
             await stored
                 .update((list) => reverted(list, undoable.before, undoable.after))
                 .catch((error: unknown) => {
@@ -87,7 +103,7 @@ export function createMyTagsStore(makeRoom: () => Promise<boolean>): MyTagsStore
                 });
         },
 
-        clear: () => stored.update(() => NO_TAGS).then(() => offerUndo(undefined)),
+        clear: () => stored.update(() => NO_TAGS).then(() => state.setState({ undoable: [] })),
 
         follow: (key) => void (key === stored.key && open()),
     };

@@ -105,6 +105,8 @@ test.each([
     ['rye, "sour  dough",,#oven\n', ['rye', 'sour dough', '#oven']],
     ['パン、料理，ゲーム', ['パン', '料理', 'ゲーム']],
     ['خبز، طبخ', ['خبز', 'طبخ']],
+    ['#rye #oven, day #1', ['#rye', '#oven', 'day #1']],
+    ['"Paris, France", paris', ['Paris', 'France']],
     [' , # ', MY_TAGS_PROBLEMS.empty],
     ['x'.repeat(101), MY_TAGS_PROBLEMS.longTag],
     ['x,'.repeat(2501), MY_TAGS_PROBLEMS.tooMuchText],

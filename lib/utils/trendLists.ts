@@ -68,10 +68,8 @@ export function listRisingTags({ days, rising, common }: RisingReport): TagList 
             ...rising.map((entry, index) =>
                 rowOf('rising', entry, index, `${channels(entry)}, up from ${entry.channelsBefore}`),
             ),
-            ...section(
-                headingRow('Most used so far'),
-                common.map((entry, index) => rowOf('common', entry, index, `${channels(entry)} in ${span}`)),
-            ),
+            headingRow('Most used so far', common.length ? undefined : 'No two channels have shared a tag yet.'),
+            ...common.map((entry, index) => rowOf('common', entry, index, `${channels(entry)} in ${span}`)),
         ],
         topTags: leadingTagsThatFit((rising.length ? rising : common).map(({ tag }) => tag)),
     };

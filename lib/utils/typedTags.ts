@@ -5,17 +5,18 @@ import { tagKey } from '@/lib/utils/tagCounts';
 import { cleanPasted, countCharacters } from '@/lib/utils/text';
 import type { Parsed } from '@/types/input.types';
 
-// The commas of other scripts' keyboards, and the breaks of a pasted column.
-const BETWEEN_TAGS = /[,，、､،\r\n\t]/;
-const QUOTED = /^["“](.*)["”]$/;
+// The commas of other scripts' keyboards, the breaks of a pasted column, and the spaces in a run of hashtags.
+const BETWEEN_TAGS = /[,，、､،\r\n\t]|\s(?=[#＃]\p{L})/u;
+const OUTER_QUOTES = /^["“]|["”]$/g;
 
 /** One tag, or a list of them with commas between. */
 export function parseTagList(input: string): Parsed<string[]> {
     if (input.length > MAX_PASTE_LENGTH) return refuse(MY_TAGS_PROBLEMS.tooMuchText);
     const tags = input
         .split(BETWEEN_TAGS)
-        .map((piece) => cleanPasted(piece).replace(QUOTED, '$1').replace(/\s+/g, ' ').trim());
+        .map((piece) => cleanPasted(piece).replace(OUTER_QUOTES, '').replace(/\s+/g, ' ').trim());
     if (tags.some((tag) => countCharacters(tag) > MY_TAGS.maxTagLength)) return refuse(MY_TAGS_PROBLEMS.longTag);
-    const usable = tags.filter((tag) => tagKey(tag));
+    const keys = tags.map(tagKey);
+    const usable = tags.filter((_, index) => keys[index] && keys.indexOf(keys[index]) === index);
     return usable.length ? accept(usable) : refuse(MY_TAGS_PROBLEMS.empty);
 }

@@ -71,6 +71,7 @@ export const createLookupSources = (api: ResearchApi, cache: LookupCache): Looku
         subject: 'rising',
         copies: cache.rising,
         freshForMs: DEVICE_CACHE.rising.freshForMs,
+        isSuperseded: (_, { days }) => !days.length,
         fetch: (key) => api.rising(...readChartKey(key)),
     },
     search: {
