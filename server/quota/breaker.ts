@@ -6,8 +6,8 @@ export const PROBE_INTERVAL_MS = 15 * MINUTE_MS;
 
 /** Leaves one of YouTube's daily budgets alone once it has refused, bar a probe in case the quota was raised. */
 export interface Breaker {
-    /** Throws where `guard` would refuse. */
-    check(): void;
+    /** Whether YouTube has refused today, and no probe has got through since. */
+    isSpent(): boolean;
     guard<T>(call: () => Promise<T>): Promise<T>;
 }
 
@@ -15,15 +15,12 @@ export function createBreaker(): Breaker {
     let refusedDay: string | undefined;
     let lastTryAt = 0;
 
-    function check(): void {
-        const resting = Math.abs(Date.now() - lastTryAt) < PROBE_INTERVAL_MS;
-        if (refusedDay === quotaDay().date && resting) throw spentForToday('quota_spent');
-    }
+    const isSpent = (): boolean => refusedDay === quotaDay().date;
 
     async function guard<T>(call: () => Promise<T>): Promise<T> {
-        check();
+        const probing = isSpent();
+        if (probing && Math.abs(Date.now() - lastTryAt) < PROBE_INTERVAL_MS) throw spentForToday('quota_spent');
         const day = quotaDay().date;
-        const probing = refusedDay === day;
         lastTryAt = Date.now();
         try {
             const result = await call();
@@ -36,5 +33,5 @@ export function createBreaker(): Breaker {
         }
     }
 
-    return { check, guard };
+    return { isSpent, guard };
 }

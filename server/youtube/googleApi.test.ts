@@ -86,6 +86,19 @@ describe('a spent daily budget', () => {
         expect(await outcomes(backend)).toEqual(LOOKUPS.map(() => '200'));
     });
 
+    test('of units lets no search through when a probe is due, only once one has succeeded', async () => {
+        const backend = await rig.start();
+        rig.fake.set({ unitsLeft: 0 });
+        await backend.get('/video?id=sampleShort');
+        rig.moveClock(PROBE_INTERVAL_MS);
+        expect((await backend.get('/suggest?term=bread')).outcome).toBe('429 quota_spent');
+        expect(rig.spent()).toEqual({ units: 1, searches: 0 });
+
+        rig.fake.set({ unitsLeft: 100 });
+        await backend.get('/video?id=sampleShort');
+        expect((await backend.get('/suggest?term=bread')).outcome).toBe('200');
+    });
+
     test('reopens at midnight Pacific', async () => {
         const backend = await rig.start();
         rig.fake.set({ unitsLeft: 0 });

@@ -6,6 +6,7 @@ import { Failure } from '@/server/failure';
 import { IDS_PER_CALL } from '@/server/limits';
 import type { Log } from '@/server/log';
 import { createBreaker } from '@/server/quota/breaker';
+import { spentForToday } from '@/server/quota/quotaDay';
 import type { DataApi } from '@/server/youtube/dataApi.types';
 import { explainRefusal, isMissingChart, type Budget } from '@/server/youtube/refusals';
 
@@ -84,7 +85,7 @@ export function createGoogleApi({ key, rootUrl, log }: GoogleApiOptions): DataAp
 
         async search(term, signal) {
             // A search gives only IDs, so it would be wasted without a unit to read them with.
-            breakers.units.check();
+            if (breakers.units.isSpent()) throw spentForToday('quota_spent');
             const query = { q: term, part: ['snippet'], type: ['video'], regionCode: 'US', maxResults: IDS_PER_CALL };
             return call('searches', signal, (options) => api.search.list(query, options));
         },
