@@ -2,7 +2,7 @@ import { buildSync } from 'esbuild';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdtempSync, readdirSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:http';
+import { createServer, STATUS_CODES } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -115,23 +115,36 @@ test('when the disk fills up, lookups go on and the log says why', async () => {
     expect(await errors).toMatch(/The store in small failed: disk I\/O error/);
 });
 
+/** A proxy that answers every request for a tunnel with `status`, and the settings that lead to it. */
+async function startRefusingProxy(status) {
+    const tunnels = [];
+    const proxy = createServer().on('connect', (request, socket) => {
+        tunnels.push(request.url);
+        socket.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n\r\n`);
+    });
+    await once(proxy.listen(0, '127.0.0.1').unref(), 'listening');
+    const env = {
+        YOUTUBE_API_URL: rig.fake.url.replace('http:', 'https:'),
+        HTTPS_PROXY: `http://127.0.0.1:${proxy.address().port}`,
+    };
+    return { proxy, tunnels, env };
+}
+
 test.each([
     ['goes through HTTPS_PROXY', '', 1],
     ['goes directly where NO_PROXY says so', '127.0.0.1', 0],
 ])('a call to YouTube %s', async (_, NO_PROXY, tunnelCount) => {
-    const tunnels = [];
-    const proxy = createServer().on('connect', (request, socket) => {
-        tunnels.push(request.url);
-        socket.end('HTTP/1.1 502 Bad Gateway\r\n\r\n');
-    });
-    await once(proxy.listen(0, '127.0.0.1'), 'listening');
-    const { host } = new URL(rig.fake.url);
-    const env = {
-        YOUTUBE_API_URL: `https://${host}`,
-        HTTPS_PROXY: `http://127.0.0.1:${proxy.address().port}`,
-        NO_PROXY,
-    };
-    await (await launchWithKey('', { env })).status(VIDEO);
+    const { proxy, tunnels, env } = await startRefusingProxy(502);
+    await (await launchWithKey('', { env: { ...env, NO_PROXY } })).status(VIDEO);
     proxy.close();
-    expect(tunnels).toEqual(Array(tunnelCount).fill(host));
+    expect(tunnels).toEqual(Array(tunnelCount).fill(new URL(rig.fake.url).host));
+});
+
+test('a call that the proxy refuses is not charged, and the log has its status', async () => {
+    const { proxy, env } = await startRefusingProxy(407);
+    const { child, status, errors } = await launchWithKey('DAILY_SEARCHES=2', { env });
+    for (let search = 0; search < 16; search += 1) expect(await status(SUGGEST)).toBe(502);
+    proxy.close();
+    child.kill();
+    expect(await errors).toContain('the proxy answered 407');
 });

@@ -98,6 +98,20 @@ test('a call that never reached YouTube is not charged', async () => {
     });
     for (const path of [...LOOKUPS, SUGGEST]) expect((await backend.get(path)).outcome).toBe('502 youtube_unavailable');
     socket.destroy();
+    expect(rig.logs).toEqual([expect.stringContaining('ECONNREFUSED')]);
+});
+
+test('nor is one whose TLS handshake failed, and the log has the code', async () => {
+    const backend = await rig.start({ ...ONE_UNIT, youtubeApiUrl: rig.fake.url.replace('http:', 'https:') });
+    for (const path of LOOKUPS) expect((await backend.get(path)).outcome).toBe('502 youtube_unavailable');
+    expect(rig.logs).toContainEqual(expect.stringContaining('ERR_SSL_'));
+});
+
+test('a call that was cut off after it reached YouTube is charged', async () => {
+    const backend = await rig.start(ONE_UNIT);
+    rig.fake.set({ fault: 'reset' });
+    await backend.get(VIDEO);
+    expect((await backend.get(VIDEO)).outcome).toBe('429 client_limit');
 });
 
 test('the charts’ budget binds everyone, refunds the client and leaves videos alone', async () => {

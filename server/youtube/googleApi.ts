@@ -1,5 +1,5 @@
 import { youtube, type MethodOptions } from '@googleapis/youtube';
-import { EnvHttpProxyAgent, fetch, type Dispatcher, type RequestInit } from 'undici';
+import { fetch, type Dispatcher, type RequestInit } from 'undici';
 
 import { CHART_SIZE } from '@/config/limits';
 import { Failure } from '@/server/failure';
@@ -7,6 +7,7 @@ import { IDS_PER_CALL } from '@/server/limits';
 import type { Log } from '@/server/log';
 import { createBreaker } from '@/server/quota/breaker';
 import { spentForToday } from '@/server/quota/quotaDay';
+import { createDispatcher, nameOfFault, withSendNotice } from '@/server/youtube/connection';
 import type { DataApi } from '@/server/youtube/dataApi.types';
 import { explainRefusal, isMissingChart, type Budget } from '@/server/youtube/refusals';
 
@@ -24,20 +25,9 @@ interface Answer {
 export const GOOGLE_API_URL = 'https://youtube.googleapis.com/';
 
 const PARTS = ['snippet', 'statistics'];
-const NO_CONNECTION = /^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|ENETUNREACH|EHOSTUNREACH)$/;
 
-/** Whether an error, or one of its causes, says that no connection was made. */
-const neverLeft = ({ code = '', cause }: NodeJS.ErrnoException): boolean =>
-    NO_CONNECTION.test(code) || (!!cause && neverLeft(cause as Error));
-
-/** Connects as `HTTPS_PROXY` and `NO_PROXY` say. */
-function createDispatcher(): Dispatcher {
-    try {
-        return new EnvHttpProxyAgent();
-    } catch {
-        throw new Error('HTTPS_PROXY and HTTP_PROXY must be http:// or https:// URLs.');
-    }
-}
+const fetchThrough = (dispatcher: Dispatcher): MethodOptions['fetchImplementation'] =>
+    ((url: string, init: RequestInit) => fetch(url, { ...init, dispatcher })) as never;
 
 export function createGoogleApi({ key, rootUrl, log }: GoogleApiOptions): DataApi {
     const dispatcher = createDispatcher();
@@ -46,7 +36,6 @@ export function createGoogleApi({ key, rootUrl, log }: GoogleApiOptions): DataAp
     const transport: MethodOptions = {
         rootUrl,
         headers: { 'x-goog-api-key': key },
-        fetchImplementation: ((url: string, init: RequestInit) => fetch(url, { ...init, dispatcher })) as never,
         // A retry spends quota again, and a redirect would carry the key to another host.
         retry: false,
         redirect: 'error',
@@ -55,10 +44,13 @@ export function createGoogleApi({ key, rootUrl, log }: GoogleApiOptions): DataAp
 
     const call = (budget: Budget, signal: AbortSignal, send: (options: MethodOptions) => Promise<Answer>) =>
         breakers[budget].guard(async () => {
+            let sent = false;
+            const fetchImplementation = fetchThrough(withSendNotice(dispatcher, () => (sent = true)));
             // The library's error holds the request, key and all, so it goes no further.
-            const { status, data } = await send({ ...transport, signal }).catch((error: Error) => {
-                log(signal.aborted ? 'YouTube did not answer in time.' : 'The connection to YouTube failed.');
-                throw new Failure('youtube_unavailable', { costless: neverLeft(error) });
+            const { status, data } = await send({ ...transport, fetchImplementation, signal }).catch((error: Error) => {
+                if (signal.aborted) log('YouTube did not answer in time.');
+                else log(`The connection to YouTube failed: ${nameOfFault(error) ?? 'no cause was given'}.`);
+                throw new Failure('youtube_unavailable', { costless: !sent });
             });
             if (status === 200) return data;
             const { failure, notice } = explainRefusal(status, data, budget);
