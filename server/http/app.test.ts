@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
 
 import { createApp } from '@/server/http/app';
-import { setUpRig } from '@/server/testing/rig';
+import { LOOKUPS, setUpRig } from '@/server/testing/rig';
 
 const rig = setUpRig();
 
@@ -82,6 +82,16 @@ test.each([
     expect(response.headers.get('content-encoding')).toBe(encoding);
     expect(response.headers.get('vary')).toBe('Accept-Encoding');
     expect((await response.json()).region).toBe('JP');
+});
+
+test('no HTTP cache may keep a lookup or its error', async () => {
+    const paths = [...LOOKUPS, '/rising?region=JP', '/video', '/video?id=unknown0000', '/video?id=sampleShort'];
+    const backend = await rig.start({ limits: { clientRequestsPerMinute: paths.length } });
+    const answers = [await backend.post('/hashtags', { keyword: 'bread', count: 5 })];
+    for (const path of paths) answers.push(await backend.get(path));
+    expect(answers.map(({ status, headers }) => [status, headers.get('cache-control')])).toEqual(
+        [200, 200, 200, 200, 200, 200, 400, 404, 429].map((status) => [status, 'no-store']),
+    );
 });
 
 describe('the web build', () => {

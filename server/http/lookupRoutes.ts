@@ -24,6 +24,11 @@ export interface LookupParts {
 
 export const lookupRoutes: FastifyPluginAsyncZod<LookupParts> = async (app, parts) => {
     const { research, rising, opened, sample, rateLimit } = parts;
+    app.addHook('onRequest', (_request, reply, done) => {
+        // An HTTP cache would keep YouTube's data where the app can neither clear nor expire it.
+        reply.header('cache-control', 'no-store');
+        done();
+    });
     if (rateLimit) app.addHook('onRequest', ({ ip }) => rateLimit(ip));
     app.addHook('onSend', compressReply);
 
