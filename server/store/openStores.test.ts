@@ -3,6 +3,7 @@ import { chmodSync, cpSync, mkdirSync, readdirSync, readFileSync, statSync, writ
 import { join } from 'node:path';
 
 import { DAY_MS, HOUR_MS, RETENTION_MS } from '@/config/limits';
+import { clientNames } from '@/server/quota/clientKey';
 import { STORE_FILE, STORE_VERSION } from '@/server/store/format';
 import { startFakeDataApi } from '@/server/testing/fakeDataApi';
 import { LOOKUPS, setUpRig, until } from '@/server/testing/rig';
@@ -12,6 +13,7 @@ const [VIDEO] = LOOKUPS;
 const CLIENT = '192.0.2.77';
 const ONE_UNIT = { dailyUnits: 2, clientUnitsPerDay: 1 };
 const NOBODY = 65534;
+const WAL_FILE = `${STORE_FILE}-wal`;
 
 const start = (options) => rig.start({ dataDir: rig.folder, ...options });
 const allBytes = () => Buffer.concat(readdirSync(rig.folder).map((name) => readFileSync(join(rig.folder, name))));
@@ -44,6 +46,15 @@ async function filledFolder() {
     return { folder, file: join(folder, STORE_FILE) };
 }
 
+/** The files as a backend would leave them if it were killed right after a video lookup. */
+async function crashedFolder() {
+    await (await start()).get(VIDEO);
+    const folder = join(rig.folder, 'copy');
+    for (const name of [STORE_FILE, WAL_FILE]) cpSync(join(rig.folder, name), join(folder, name));
+    rig.fake.reset();
+    return { folder, file: join(folder, STORE_FILE), wal: join(folder, WAL_FILE) };
+}
+
 test('two backends on one folder share records and counts', async () => {
     const [one, other] = [await start(), await start({ limits: ONE_UNIT })];
     const records = await lookUpAll(one);
@@ -69,6 +80,20 @@ test('only its user can read the store, and it holds no address or key', async (
     expect(['Sourdough', CLIENT, rig.fake.key].filter((text) => allBytes().includes(text))).toEqual(['Sourdough']);
 });
 
+test.each([...LOOKUPS, '/suggest?term=nothing'])(
+    'a client and the record of its %s never share the write-ahead log',
+    async (path) => {
+        await (await start()).get(path, CLIENT);
+        const commits = readFileSync(join(rig.folder, WAL_FILE));
+        const client = clientNames(rig.fake.key)(CLIENT);
+        expect([commits.includes('fetchedAt'), commits.includes(client), allBytes().includes(client)]).toEqual([
+            true,
+            false,
+            true,
+        ]);
+    },
+);
+
 test('a client leaves the files when the day ends, and YouTube’s data within 30 days', async () => {
     await lookUpAll(await start());
     const [{ key }] = withDatabase((database) =>
@@ -93,6 +118,27 @@ test('a stored record that has been changed is fetched again, not served', async
     expect(rig.spent()).toEqual({ units: 4, searches: 1 });
 });
 
+test.each([
+    ['that is sound loses nothing', (bytes) => bytes, 0],
+    ['that is zeroed is reported', (bytes) => bytes.fill(0), 1],
+    ['with a spoilt page is reported', (bytes) => bytes.fill(0xff, 1000, 2000), 1],
+    ['that is cut off is reported', (bytes) => bytes.subarray(0, -100), 1],
+])('after a crash, a write-ahead log %s, and the store goes on', async (_, spoil, losses) => {
+    const { folder, wal } = await crashedFolder();
+    writeFileSync(wal, spoil(readFileSync(wal)));
+    for (let run = 0; run < 2; run += 1) await (await start({ dataDir: folder })).get(VIDEO);
+    expect([rig.spent().units, rig.logs]).toEqual([
+        losses,
+        Array(losses).fill(expect.stringMatching(/write-ahead log/)),
+    ]);
+});
+
+test('a file that has been emptied is reported, and filled again', async () => {
+    writeFileSync(join(rig.folder, STORE_FILE), '');
+    for (let run = 0; run < 2; run += 1) await (await start()).get(VIDEO);
+    expect([rig.spent().units, rig.logs]).toEqual([1, [expect.stringMatching(/was empty/)]]);
+});
+
 describe('lookups and limits go on from memory, the log says why and nothing is overwritten', () => {
     async function expectFromMemory(file, reason, startOnIt) {
         const before = readFileSync(file);
@@ -108,6 +154,7 @@ describe('lookups and limits go on from memory, the log says why and nothing is 
 
     test.each([
         ['is no database', () => Buffer.from('some other file\n'.repeat(500)), /not a database/],
+        ['is all zeros', (bytes) => bytes.fill(0), /not a database/],
         ['is cut off', (bytes) => bytes.subarray(0, bytes.length / 2), /malformed|damaged/],
         ['has a spoilt page', (bytes) => bytes.fill(0xff, 4096, 8192), /malformed|damaged/],
         ['is from a later release', (bytes) => (bytes.writeUInt32BE(STORE_VERSION + 1, 60), bytes), /has format/],

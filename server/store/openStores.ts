@@ -44,7 +44,8 @@ export function openStores({ source, redis, dataDir, log }: StorePlace): Stores 
     if (!dataDir) return inMemory;
     const place = `The store in ${dataDir}`;
     try {
-        return backedUp(storeIn(openDatabaseIn(dataDir), 1), place);
+        const database = openDatabaseIn(dataDir, (loss) => log(`${place} was damaged: ${loss}.`));
+        return backedUp(storeIn(database, 1), place);
     } catch (error) {
         log(
             `${place} cannot be used: ${(error as Error).message}. It is left as it is, and lookups go on from memory. ` +

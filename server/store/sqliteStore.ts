@@ -1,4 +1,5 @@
 import { inTransaction, type Connection } from '@/server/store/database';
+import { createFileAccess } from '@/server/store/fileAccess';
 import type { Shelf, Store, StoredItem } from '@/server/store/store.types';
 
 interface SqliteOptions {
@@ -8,7 +9,6 @@ interface SqliteOptions {
 
 /** What a row and its two index entries take beside the value. */
 const ROW_BYTES = 128;
-const DAMAGE = /^SQLITE_(CORRUPT|NOTADB)/;
 
 export function createSqliteStore(database: Connection, { source, maxBytes }: SqliteOptions): Store {
     // After an error libsql's `get` ignores its next arguments and answers for the last ones. `all` does not.
@@ -40,49 +40,46 @@ export function createSqliteStore(database: Connection, { source, maxBytes }: Sq
         change('DELETE FROM counts WHERE expiresAt <= :now OR count = 0'),
     ];
 
+    const { reading, writing, emptyLog } = createFileAccess(database);
+    let countedSinceLastItem = false;
+
     /** Replaces only an item that expires by `replacing`, and says whether all were written. */
-    const write = (shelf: Shelf, items: readonly StoredItem[], replacing: number): boolean =>
-        inTransaction(database, () => {
+    function write(shelf: Shelf, items: readonly StoredItem[], replacing: number): boolean {
+        // The write-ahead log keeps commits in order, and would show a record right after its client's count.
+        if (countedSinceLastItem) emptyLog();
+        countedSinceLastItem = false;
+        return inTransaction(database, () => {
             const written = items.map((item) =>
                 writeItem({ ...item, shelf, bytes: item.value.length + ROW_BYTES, replacing }),
             );
             while (dropOldestIfFull({ shelf, maxBytes: maxBytes(shelf) }));
             return written.every(Boolean);
         });
-
-    // The write-ahead log holds earlier states of every page, deleted rows included.
-    const emptyLog = (): void => void database.exec('PRAGMA wal_checkpoint(TRUNCATE)');
-
-    let damage: unknown;
-    /** A file that turns out to be damaged is not touched again. */
-    async function unlessDamaged<T>(job: () => T): Promise<T> {
-        if (damage) throw damage;
-        try {
-            return job();
-        } catch (error) {
-            if (DAMAGE.test(String((error as { code?: string }).code))) damage = error;
-            throw error;
-        }
     }
 
     return {
         get: (shelf, key) =>
-            unlessDamaged(() => {
+            reading(() => {
                 const row = readItem({ shelf, key, now: Date.now() });
                 return row && Buffer.from(row.value);
             }),
-        put: (shelf, items) => unlessDamaged(() => void write(shelf, items, Number.MAX_SAFE_INTEGER)),
-        putNew: (shelf, item) => unlessDamaged(() => write(shelf, [item], Date.now())),
-        count: (key) => unlessDamaged(() => readCount({ key })?.count ?? 0),
-        add: (key, amount, expiresAt) => unlessDamaged(() => addToCount({ key, amount, expiresAt })?.count ?? 0),
+        put: (shelf, items) => writing(() => void write(shelf, items, Number.MAX_SAFE_INTEGER)),
+        putNew: (shelf, item) => writing(() => write(shelf, [item], Date.now())),
+        count: (key) => reading(() => readCount({ key })?.count ?? 0),
+        add: (key, amount, expiresAt) =>
+            writing(() => {
+                countedSinceLastItem = true;
+                return inTransaction(database, () => addToCount({ key, amount, expiresAt })?.count ?? 0);
+            }),
         sweep: () =>
-            unlessDamaged(() => {
-                dropExpired.forEach((drop) => drop({ now: Date.now() }));
+            writing(() => {
+                inTransaction(database, () => dropExpired.forEach((drop) => drop({ now: Date.now() })));
+                // The log holds earlier states of every page, deleted rows included.
                 emptyLog();
             }),
         close() {
             // libsql keeps the file open until its statements are collected, so the log is folded in here.
-            unlessDamaged(emptyLog).catch(() => undefined);
+            writing(emptyLog).catch(() => undefined);
             database.close();
         },
     };
