@@ -24,4 +24,6 @@ export interface History {
     record(chart: Chart): Promise<void>;
     /** Undefined for a gap. */
     day(chart: ChartRef, date: string): Promise<ChartDay | undefined>;
+    /** A gap that is found while this rises may be a day that could not be reached. */
+    failureCount(): number;
 }

@@ -11,7 +11,9 @@ export function createMovement(history: History): (chart: Chart) => Promise<Char
     const known = new WeakMap<Chart, { on: string; moved: Promise<Chart> }>();
 
     async function compare(chart: Chart): Promise<Chart> {
+        const failuresBefore = history.failureCount();
         const [previous] = await latestDays(history, chart, 1, dateOfChart(chart));
+        if (history.failureCount() > failuresBefore) known.delete(chart);
         if (!previous) return chart;
         const ranks = new Map(previous.ranks);
         const items = chart.items.map((item) => ({ ...item, previousRank: ranks.get(item.videoId) }));

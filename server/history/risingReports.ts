@@ -16,7 +16,7 @@ export interface RisingReports {
 }
 
 export function createRisingReports(history: History): RisingReports {
-    // Past days do not change, but a report drawn up while the store was failing must not last.
+    // Past days do not change, but they do expire.
     const reports = new LRUCache<string, RisingReport>({ max: 50, ttl: 10 * MINUTE_MS, ...BY_WALL_CLOCK });
 
     async function isUpToDate(report: RisingReport): Promise<boolean> {
@@ -31,10 +31,11 @@ export function createRisingReports(history: History): RisingReports {
             const known = reports.get(chartName(chart));
             if (known && (await isUpToDate(known))) return known;
 
+            const failuresBefore = history.failureCount();
             const days = await latestDays(history, chart, 2 * RISING.spanDays);
             const fetchedAt = days[0]?.fetchedAt ?? new Date(Date.now()).toISOString();
             const report = { ...chart, ...compareDays(days), fetchedAt };
-            if (days.length) reports.set(chartName(chart), report);
+            if (days.length && history.failureCount() === failuresBefore) reports.set(chartName(chart), report);
             return report;
         },
         sweep: () => void reports.purgeStale(),

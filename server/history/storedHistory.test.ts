@@ -1,5 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@/config/limits';
+import { createMovement } from '@/server/history/movement';
+import { createRisingReports } from '@/server/history/risingReports';
+import { createStoredHistory } from '@/server/history/storedHistory';
 import { pastChartVideos } from '@/server/sample/fortnight';
+import { openStores } from '@/server/store/openStores';
+import { withStandby } from '@/server/store/withStandby';
 import { recordPastDays } from '@/server/testing/recordPastDays';
 import { setUpRig, START_TIME } from '@/server/testing/rig';
 import { risingReportSchema } from '@/types/rising.types';
@@ -79,4 +84,40 @@ test('nothing is used past 30 days, even in a chart that is kept longer', async 
     rig.fake.set({ fault: 'backendError' });
     expect((await backend.get(CHART)).body).not.toHaveProperty('previousDay');
     expect(await daysOf()).toEqual(['2026-10-05']);
+});
+
+describe('over a store that lets it down', () => {
+    let main, history, today;
+    beforeEach(async () => {
+        const inMemory = () => openStores({ source: 'test' }).store;
+        main = inMemory();
+        history = createStoredHistory(withStandby(main, inMemory(), () => undefined));
+        const yesterday = (await backend.get(CHART)).body;
+        await history.record(yesterday);
+        rig.moveClock(DAY_MS);
+        today = { ...yesterday, fetchedAt: new Date().toISOString() };
+        await history.record(today);
+    });
+
+    test.each([
+        ['movement', () => createMovement(history), { previousDay: '2026-10-05' }],
+        ['Rising', () => createRisingReports(history).report, { days: ['2026-10-05', '2026-10-06'] }],
+    ])('%s that missed a day is not kept, and a whole one is', async (_, create, whole) => {
+        const drawUp = create();
+        const { get } = main;
+        main.get = (shelf, key) => (key.endsWith('10-05') ? Promise.reject(new Error('away')) : get(shelf, key));
+        expect(await drawUp(today)).not.toMatchObject(whole);
+        main.get = get;
+        const recovered = await drawUp(today);
+        expect(recovered).toMatchObject(whole);
+        expect(await drawUp(today)).toBe(recovered);
+    });
+
+    test('a day that cannot be read is replaced by its next fetch', async () => {
+        const spoilt = { key: 'US:overall:2026-10-06', value: Buffer.from('spoilt'), expiresAt: Date.now() + DAY_MS };
+        await main.put('chartDay', [spoilt]);
+        expect(await history.day(today, '2026-10-06')).toBeUndefined();
+        await history.record(today);
+        expect(await history.day(today, '2026-10-06')).toMatchObject({ fetchedAt: today.fetchedAt });
+    });
 });

@@ -9,6 +9,7 @@ import { toTrendItem, videoResourceSchema } from '@/server/youtube/resources';
 /** A made-up fortnight that always ends today. Nothing is recorded. */
 export const sampleHistory: History = {
     record: async () => undefined,
+    failureCount: () => 0,
     async day({ region, category }, date) {
         const daysAgo = (Date.parse(quotaDay().date) - Date.parse(date)) / DAY_MS;
         const items = (daysAgo < FORTNIGHT_DAYS ? pastChartVideos(region, category, daysAgo) : []).map((video, index) =>

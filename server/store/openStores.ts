@@ -6,7 +6,7 @@ import { openDatabaseIn, openMemoryDatabase, type Connection } from '@/server/st
 import { STORE_FILE } from '@/server/store/format';
 import { createRedisStore } from '@/server/store/redisStore';
 import { createSqliteStore } from '@/server/store/sqliteStore';
-import type { Store } from '@/server/store/store.types';
+import type { BackedStore, Store } from '@/server/store/store.types';
 import { withStandby } from '@/server/store/withStandby';
 
 export interface StorePlace {
@@ -18,7 +18,7 @@ export interface StorePlace {
 
 export interface Stores {
     /** Goes on in memory while Redis or the disk fails. */
-    store: Store;
+    store: BackedStore;
     /** The same without that safety net, for work that should wait for them instead. */
     strictStore: Store;
 }
@@ -32,7 +32,7 @@ export function openStores({ source, redis, dataDir, log }: StorePlace): Stores 
 
     // It is never closed: it holds only memory, and a lookup can outlive its backend.
     const memory = { ...storeIn(openMemoryDatabase(), SHARE_IN_MEMORY), close: () => undefined };
-    const inMemory = { store: memory, strictStore: memory };
+    const inMemory = { store: { ...memory, failureCount: () => 0 }, strictStore: memory };
     const backedUp = (main: Store, place: string): Stores => ({
         store: withStandby(main, memory, ({ message }) =>
             log(`${place} failed: ${message}. Lookups go on from memory.`),

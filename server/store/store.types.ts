@@ -20,3 +20,9 @@ export interface Store {
     sweep(): Promise<void>;
     close(): void;
 }
+
+/** A store that never fails, since memory steps in. */
+export interface BackedStore extends Store {
+    /** How often memory has had to. What is read while this rises may lack something that is stored. */
+    failureCount(): number;
+}

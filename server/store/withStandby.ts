@@ -1,9 +1,14 @@
-import type { Store } from '@/server/store/store.types';
+import type { BackedStore, Store } from '@/server/store/store.types';
 
-/** A store that never fails: whatever `main` cannot do, `standby` does. */
-export function withStandby(main: Store, standby: Store, report: (error: Error) => void): Store {
+/** Whatever `main` cannot do, `standby` does. */
+export function withStandby(main: Store, standby: Store, report: (error: Error) => void): BackedStore {
+    let failures = 0;
     const attempt = <T>(job: (store: Store) => Promise<T>): Promise<T | undefined> =>
-        job(main).catch((error: Error) => void report(error));
+        job(main).catch((error: Error) => {
+            failures += 1;
+            report(error);
+            return undefined;
+        });
 
     const inEither = async <T>(job: (store: Store) => Promise<T>): Promise<T> => (await attempt(job)) ?? job(standby);
 
@@ -20,6 +25,7 @@ export function withStandby(main: Store, standby: Store, report: (error: Error) 
         count: (key) => higherOfBoth((store) => store.count(key)),
         add: (key, amount, expiresAt) => higherOfBoth((store) => store.add(key, amount, expiresAt)),
         sweep: async () => void (await Promise.all([attempt((store) => store.sweep()), standby.sweep()])),
+        failureCount: () => failures,
         close: () => [main, standby].forEach((store) => store.close()),
     };
 }
