@@ -57,7 +57,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
     const ledger = createLedger(store);
     const pacing = createPacing(ledger, limits);
-    const caches = createCaches(store, pacing);
+    const caches = createCaches(store, pacing, log);
     const nameClient = clientLimits ? clientNames(key ?? '') : undefined;
     const history = sample ? sampleHistory : createStoredHistory(store);
     const rising = createRisingReports(history);
@@ -68,6 +68,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
         allowances: createAllowances({ ledger, limits, nameClient }),
         history,
         timeoutMs: limits.youtubeTimeoutMs,
+        log,
     });
     const otherUrls = [options.youtubeApiUrl, options.publicUrl].flatMap((url) => url ?? []);
     const app = createApp({

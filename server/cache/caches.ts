@@ -2,6 +2,7 @@ import { BACKEND_LIFETIME_MS } from '@/config/limits';
 import { createEntryStore, type EntryKind } from '@/server/cache/entryStore';
 import { createReadThrough, type Freshness, type ReadThrough } from '@/server/cache/readThrough';
 import { MEGABYTE, PACED_LIFETIME_MS } from '@/server/limits';
+import type { Log } from '@/server/log';
 import type { Pacing, Use } from '@/server/quota/pacing';
 import { searchRecordSchema, topicSchema, type SearchRecord, type Topic } from '@/server/research/topic.types';
 import type { Store } from '@/server/store/store.types';
@@ -22,9 +23,9 @@ export type Caches = {
  * Each kind has its own share of memory, so that a flood of videos cannot push out a scarce search.
  * The shares are small because V8 lets garbage grow to several times what is held, and the store is quick to read.
  */
-export function createCaches(store: Store, { isScarce }: Pacing): Caches {
+export function createCaches(store: Store, { isScarce }: Pacing, log: Log): Caches {
     const cache = <T extends FetchedRecord>(kind: EntryKind<T> & Freshness<T>): ReadThrough<T> =>
-        createReadThrough(createEntryStore(store, kind), kind);
+        createReadThrough(createEntryStore(store, kind), kind, log);
     const pacedBy = (use: Use, lifetimeMs: number): Freshness<unknown>['pacing'] => ({
         lifetimeMs,
         isScarce: () => isScarce(use),

@@ -118,11 +118,12 @@ describe('an empty reply', () => {
         ['a search', SUGGEST, 'search'],
         ['a search’s videos', SUGGEST, 'videos'],
     ])('for %s that had rows', (_, path, method) => {
-        test('leaves the older copy in place, and does not stick', async () => {
+        test('is logged, leaves the older copy in place, and does not stick', async () => {
             const { body } = await backend.get(path);
             rig.moveClock(DAY_MS);
             rig.fake.set(emptyFor(method));
             expect((await backend.get(path)).body).toEqual({ ...body, staleReason: 'youtube_unavailable' });
+            expect(rig.logs).toEqual([expect.stringContaining('empty list')]);
             rig.fake.reset();
             expect((await backend.get(path)).body.fetchedAt).toBe(new Date().toISOString());
         });

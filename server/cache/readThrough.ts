@@ -2,6 +2,8 @@ import { BACKEND_LIFETIME_MS } from '@/config/limits';
 import type { Entry, EntryStore } from '@/server/cache/entryStore';
 import { isWithin } from '@/server/clock';
 import { failedWith, Failure } from '@/server/failure';
+import type { Log } from '@/server/log';
+import { reportEmptyList } from '@/server/youtube/emptyLists';
 import type { ErrorCode } from '@/types/api.types';
 import type { FetchedRecord } from '@/types/record.types';
 
@@ -29,6 +31,7 @@ export interface Freshness<T> {
 export function createReadThrough<T extends FetchedRecord>(
     entries: EntryStore<T>,
     { lifetimeMs, pacing, isEmpty }: Freshness<T>,
+    log: Log,
 ): ReadThrough<T> {
     const flights = new Map<string, Promise<T | null>>();
     const emptyReplies = new WeakMap<Entry<T>, { repeated: boolean; at: number }>();
@@ -53,7 +56,7 @@ export function createReadThrough<T extends FetchedRecord>(
         const record = await load();
         if (held && isEmpty?.(record) && !isEmpty(held.record)) {
             emptyReplies.set(held, { repeated: !!doubt, at: Date.now() });
-            throw new Failure('youtube_unavailable');
+            throw reportEmptyList(log);
         }
         entries.keep(key, record);
         return record;

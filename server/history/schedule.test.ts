@@ -81,6 +81,27 @@ test.each([
     await expectCalls(67);
 });
 
+test('with few units, a region that someone opened comes first', async () => {
+    const { code } = REGIONS.at(-1);
+    await (await start({ dailyCharts: false })).get(`/rising?region=${code}`);
+    await start({ dailyUnits: 100 });
+    await expectCalls(46);
+    expect([chartsAsked()[0], chartsAsked().findIndex((chart) => !chart.startsWith(code))]).toEqual([code, 13]);
+});
+
+test('an empty overall chart is logged and asked for again, and an empty category is not', async () => {
+    const empty = { status: 200, body: { items: [] } };
+    rig.fake.set({ rewrite: (answer, { query }) => (query.get('regionCode') === 'JP' ? empty : answer) });
+    await (await start({ dailyCharts: false })).get('/rising?region=JP');
+    const backend = await start();
+    await expectCalls(122);
+    rig.fake.reset();
+    rig.moveClock(15 * MINUTE_MS);
+    await expectCalls(1);
+    expect((await backend.get('/rising?region=JP')).body.days).toEqual(['2026-10-05']);
+    expect(rig.logs).toEqual([expect.stringContaining('empty list')]);
+});
+
 test('an outage pauses it, and what failed is fetched afterwards', async () => {
     rig.fake.set({ fault: 'backendError' });
     await start();

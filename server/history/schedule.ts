@@ -37,11 +37,14 @@ export function createSchedule(parts: ScheduleParts): (stopped: AbortSignal) => 
     const leaveNote = (key: string, day: QuotaDay): Promise<boolean> =>
         store.putNew('note', { key, value: Buffer.from(String(Date.now())), expiresAt: day.end });
 
+    /** The regions that someone opened come first, since the quota may not reach to the rest. */
     async function wantedCharts(): Promise<ChartRef[]> {
+        const overallOf = (region: string): ChartRef => ({ region, category: null });
         const categoriesOf = (region: string): ChartRef[] =>
             CHARTED_CATEGORIES.map(({ id }) => ({ region, category: id }));
-        const overall = REGIONS.map(({ code }) => ({ region: code, category: null }));
-        return [...overall, ...(await opened.list()).flatMap(categoriesOf)];
+        const inUse = await opened.list();
+        const others = REGIONS.map(({ code }) => code).filter((code) => !inUse.includes(code));
+        return [...inUse.map(overallOf), ...inUse.flatMap(categoriesOf), ...others.map(overallOf)];
     }
 
     async function isSettled(chart: ChartRef, day: QuotaDay): Promise<boolean> {

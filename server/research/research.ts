@@ -5,10 +5,12 @@ import { Failure } from '@/server/failure';
 import { chartName } from '@/server/history/chartDays';
 import type { ChartRef, History } from '@/server/history/history.types';
 import { createMovement } from '@/server/history/movement';
+import type { Log } from '@/server/log';
 import type { Allowances } from '@/server/quota/allowances';
 import { rankHashtags } from '@/server/research/hashtagPool';
 import { suggestKeywords } from '@/server/research/suggestions';
 import type { SearchRecord, Topic } from '@/server/research/topic.types';
+import { reportEmptyList } from '@/server/youtube/emptyLists';
 import type { RecordSource } from '@/server/youtube/recordSource';
 import { createVideoBatcher } from '@/server/youtube/videoBatcher';
 import type { ChannelLookup, ChannelRef } from '@/types/channel.types';
@@ -20,7 +22,7 @@ export interface Research {
     video(id: string, address: string): Promise<VideoLookup | null>;
     channel(channel: ChannelRef, address: string): Promise<ChannelLookup | null>;
     chart(chart: ChartRef, address: string): Promise<Chart | null>;
-    /** Asks YouTube for a chart whatever is held, on nobody's behalf. */
+    /** Asks YouTube for a chart whatever is held, on nobody's behalf. An empty overall chart is a failure. */
     fetchChart(chart: ChartRef): Promise<Chart | null>;
     topic(term: string, address: string): Promise<Topic>;
 }
@@ -31,9 +33,10 @@ interface ResearchParts {
     allowances: Allowances;
     history: History;
     timeoutMs: number;
+    log: Log;
 }
 
-export function createResearch({ source, caches, allowances, history, timeoutMs }: ResearchParts): Research {
+export function createResearch({ source, caches, allowances, history, timeoutMs, log }: ResearchParts): Research {
     const deadline = (): AbortSignal => AbortSignal.timeout(timeoutMs);
     const loadVideo = createVideoBatcher((ids) => allowances.unit(() => source.videos(ids, deadline())));
     const withMovement = createMovement(history);
@@ -44,9 +47,10 @@ export function createResearch({ source, caches, allowances, history, timeoutMs 
         async (): Promise<T> =>
             (await allowances.clientUnit(address)).spend(load);
 
-    async function loadChart({ region, category }: ChartRef): Promise<Chart | null> {
+    async function loadChart({ region, category }: ChartRef, { mustHaveRows = false } = {}): Promise<Chart | null> {
         const found = await allowances.chart(() => source.chart(region, category, deadline()));
-        if (!found) return null;
+        if (found === 'empty' && mustHaveRows) throw reportEmptyList(log);
+        if (!found || found === 'empty') return null;
         keepVideos(found.videos);
         await history.record(found.chart);
         return found.chart;
@@ -56,7 +60,7 @@ export function createResearch({ source, caches, allowances, history, timeoutMs 
         const results = await allowances.unit(() => source.videos(ids, signal));
         const videos = results.flatMap((result) => (result instanceof Failure ? [] : (result ?? [])));
         // A search has just listed these, so a reply without any of them is a fault and must not be kept.
-        if (!videos.length) throw new Failure('youtube_unavailable');
+        if (!videos.length) throw reportEmptyList(log);
         keepVideos(videos);
         return videos;
     }
@@ -105,7 +109,8 @@ export function createResearch({ source, caches, allowances, history, timeoutMs 
             );
             return chart && withMovement(chart);
         },
-        fetchChart: (wanted) => caches.chart.reload(chartName(wanted), () => loadChart(wanted)),
+        fetchChart: (wanted) =>
+            caches.chart.reload(chartName(wanted), () => loadChart(wanted, { mustHaveRows: !wanted.category })),
         // A search that finds nothing is still a record, so searches and topics are never "not found".
         topic: (term, address) => caches.topic.freshOrOlder(term, () => loadTopic(term, address)) as Promise<Topic>,
     };

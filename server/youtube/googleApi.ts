@@ -9,6 +9,7 @@ import { createBreaker } from '@/server/quota/breaker';
 import { spentForToday } from '@/server/quota/quotaDay';
 import { createDispatcher, nameOfFault, withSendNotice } from '@/server/youtube/connection';
 import type { DataApi } from '@/server/youtube/dataApi.types';
+import { NO_SUCH_CHART } from '@/server/youtube/emptyLists';
 import { explainRefusal, isMissingChart, type Budget } from '@/server/youtube/refusals';
 
 interface GoogleApiOptions {
@@ -67,7 +68,7 @@ export function createGoogleApi({ key, rootUrl, log }: GoogleApiOptions): DataAp
                 const chart = { chart: 'mostPopular', regionCode: region, videoCategoryId: category ?? undefined };
                 const part = [...PARTS, 'contentDetails'];
                 const answer = await api.videos.list({ ...chart, part, maxResults: CHART_SIZE }, options);
-                return isMissingChart(answer.data) ? { status: 200, data: { items: [] } } : answer;
+                return isMissingChart(answer.data) ? { status: 200, data: NO_SUCH_CHART } : answer;
             }),
 
         channel(channel, signal) {

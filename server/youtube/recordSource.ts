@@ -4,6 +4,7 @@ import { Failure } from '@/server/failure';
 import type { Log } from '@/server/log';
 import type { SearchRecord } from '@/server/research/topic.types';
 import type { DataApi } from '@/server/youtube/dataApi.types';
+import { NO_SUCH_CHART } from '@/server/youtube/emptyLists';
 import {
     channelResourceSchema,
     identifiedSchema,
@@ -28,7 +29,7 @@ interface ChartWithVideos {
 export interface RecordSource {
     /** One result per ID, in order. A video that YouTube sent in a form we cannot read is a Failure. */
     videos(ids: readonly string[], signal: AbortSignal): Promise<(VideoLookup | Failure | null)[]>;
-    chart(region: string, category: string | null, signal: AbortSignal): Promise<ChartWithVideos | null>;
+    chart(region: string, category: string | null, signal: AbortSignal): Promise<ChartWithVideos | 'empty' | null>;
     channel(channel: ChannelRef, signal: AbortSignal): Promise<ChannelLookup | null>;
     search(term: string, signal: AbortSignal): Promise<SearchRecord>;
 }
@@ -75,8 +76,10 @@ export function createRecordSource({ api, sample, log }: { api: DataApi; sample:
         },
 
         async chart(region, category, signal) {
-            const rows = readRows(await api.chart(region, category, signal), videoResourceSchema);
-            if (!rows.length) return null;
+            const body = await api.chart(region, category, signal);
+            if (body === NO_SUCH_CHART) return null;
+            const rows = readRows(body, videoResourceSchema);
+            if (!rows.length) return 'empty';
             const stamp = stampNow();
             return {
                 chart: { region, category, items: rows.map(({ item, rank }) => toTrendItem(item, rank)), ...stamp },
