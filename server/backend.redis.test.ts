@@ -153,6 +153,16 @@ test.each([
     expect(rig.logs).toContainEqual(expect.stringContaining('Redis is away'));
 });
 
+test('the log follows Redis each time it goes and comes back', async () => {
+    const changes = () => rig.logs.flatMap((line) => /^Redis is (connected|away)/.exec(line)?.[1] ?? []);
+    await rig.start({ redisUrl: server.url });
+    for (const [index, change] of ['kill', 'start', 'kill', 'start'].entries()) {
+        await server[change]();
+        await until(() => changes().length > index + 1);
+    }
+    expect(changes()).toEqual(['connected', 'away', 'connected', 'away', 'connected']);
+});
+
 test('two backends make each scheduled call once, and share the history', async () => {
     const [one, other] = await startTwo({ dailyCharts: true });
     await until(() => rig.fake.calls().length >= 110);

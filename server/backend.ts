@@ -1,6 +1,6 @@
 import type { AddressInfo } from 'node:net';
 
-import { DEFAULT_PORT, MINUTE_MS, SECOND_MS } from '@/config/limits';
+import { DEFAULT_PORT, MINUTE_MS } from '@/config/limits';
 import { createCaches } from '@/server/cache/caches';
 import { repeat } from '@/server/clock';
 import { createOpenedRegions } from '@/server/history/openedRegions';
@@ -38,7 +38,6 @@ export interface Backend {
     close(): Promise<void>;
 }
 
-const SHUTDOWN_GRACE_MS = 2 * SECOND_MS;
 const SAMPLE_BUDGETS = { dailyUnits: Infinity, dailySearches: Infinity };
 
 export async function startBackend(options: BackendOptions): Promise<Backend> {
@@ -46,12 +45,13 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     const { port = DEFAULT_PORT, host = '127.0.0.1', clientLimits = true } = options;
     const sample = !key;
     const limits = { ...limitsFor(sample ? SAMPLE_BUDGETS : options), ...options.limits };
-    const log = withoutRepeats(options.log ?? logToConsole);
+    const logEveryLine = options.log ?? logToConsole;
+    const log = withoutRepeats(logEveryLine);
     const api = key ? createGoogleApi({ key, rootUrl, log }) : sampleApi;
 
     // Sample records are never stored, since a backend with a key would take them for real.
     const { redisUrl, dataDir }: BackendSettings = sample ? {} : options;
-    const redis = redisUrl ? await connectRedis(redisUrl, log) : undefined;
+    const redis = redisUrl ? await connectRedis(redisUrl, logEveryLine) : undefined;
     const { store, strictStore } = openStores({ source: sourceOf(rootUrl), redis, dataDir, log });
     await store.sweep();
 
@@ -96,7 +96,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
         const cutOff = setTimeout(() => {
             app.server.closeAllConnections();
             void api.close?.();
-        }, SHUTDOWN_GRACE_MS);
+        }, limits.shutdownGraceMs);
         await Promise.all([app.close(), ...stops.map((stop) => stop())]);
         clearTimeout(cutOff);
         await api.close?.();

@@ -12,6 +12,8 @@ export interface BackendLimits {
     youtubeTimeoutMs: number;
     /** How often the backend looks whether regular work is due. */
     clockCheckMs: number;
+    /** How long open requests have to finish when the backend stops. */
+    shutdownGraceMs: number;
 }
 
 /** What Google gives a new key. */
@@ -32,6 +34,7 @@ export function limitsFor({
         chartUnitsPerDay: Math.max(dailyUnits, STANDARD.dailyUnits) * CHART_SHARE,
         youtubeTimeoutMs: REQUEST_TIMEOUT_MS - 2 * SECOND_MS,
         clockCheckMs: SECOND_MS,
+        shutdownGraceMs: 2 * SECOND_MS,
     };
 }
 

@@ -18,3 +18,12 @@ export function withoutRepeats(log: Log): Log {
         log(line);
     };
 }
+
+/** For lines that give a state, of which the last one written must be the true one. */
+export function onlyChanges(log: Log): Log {
+    let last: string | undefined;
+    return (line) => {
+        if (line !== last) log(line);
+        last = line;
+    };
+}

@@ -1,7 +1,7 @@
 import { Redis } from 'ioredis';
 
 import { SECOND_MS } from '@/config/limits';
-import type { Log } from '@/server/log';
+import { onlyChanges, withoutRepeats, type Log } from '@/server/log';
 
 const PATIENCE_MS = 250;
 
@@ -19,9 +19,10 @@ export async function connectRedis(url: string, log: Log): Promise<Redis> {
         socketTimeout: 2 * PATIENCE_MS,
         retryStrategy: () => SECOND_MS / 2,
     });
-    redis.on('error', (error) => log(`Redis failed: ${error.message}`));
-    redis.on('reconnecting', () => log('Redis is away. Cache and limits are local until it is back.'));
-    redis.on('ready', () => log('Redis is connected. Cache and limits are shared.'));
+    const [logFault, logState] = [withoutRepeats(log), onlyChanges(log)];
+    redis.on('error', (error) => logFault(`Redis failed: ${error.message}`));
+    redis.on('reconnecting', () => logState('Redis is away. Cache and limits are local until it is back.'));
+    redis.on('ready', () => logState('Redis is connected. Cache and limits are shared.'));
     // The listeners above have reported the error, and the backend starts regardless.
     await redis.connect().catch(() => undefined);
     return redis;

@@ -7,6 +7,7 @@ import { DAY_MS, REQUEST_TIMEOUT_MS, SECOND_MS } from '@/config/limits';
 import { Failure } from '@/server/failure';
 import { createErrorHandler, explainBadInput, refuseConnection, sendFailure } from '@/server/http/errorReplies';
 import { dropForwardedPorts, warnOfUntrustedProxy } from '@/server/http/forwardedFor';
+import { dropIdleConnectionsOnClose } from '@/server/http/idleConnections';
 import { lookupRoutes, type LookupParts } from '@/server/http/lookupRoutes';
 import { serializeOnce } from '@/server/http/replyEncoding';
 import { REPLY_HEADERS } from '@/server/http/securityHeaders';
@@ -36,6 +37,7 @@ export function createApp({ log, trustProxy, webBuild, ...lookups }: AppParts): 
         clientErrorHandler: refuseConnection,
         schemaErrorFormatter: explainBadInput,
     });
+    dropIdleConnectionsOnClose(app);
     app.setValidatorCompiler(validatorCompiler);
     app.setSerializerCompiler(serializeOnce);
     app.setErrorHandler(handleError);
