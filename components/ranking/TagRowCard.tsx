@@ -36,13 +36,13 @@ export default function TagRowCard({ row, rank, testID, actions, children }: Tag
                     aria-expanded={isOpen}
                     accessibilityHint="Shows its videos"
                     onPress={() => actions.open.toggle(key)}
-                    className="flex-1 gap-1.5 py-3 pl-4 pr-1 active:opacity-60"
+                    className="flex-1 gap-1.5 py-2.5 pl-4 pr-1 active:opacity-60"
                 >
-                    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-                        <Typography variant="label" className="shrink">
+                    <View>
+                        <Typography variant="label" className="text-left">
                             {tag}
                         </Typography>
-                        <Typography variant="caption" tone="muted" className="shrink">
+                        <Typography variant="caption" tone="muted">
                             {usage}
                         </Typography>
                     </View>
