@@ -22,6 +22,8 @@ test('an estimate edited in one window and labelled in another keeps both change
     await app.tap('Save');
     await expect(other.all('revenue')).toHaveText('$7.50');
     await other.tap('Save');
+    await expect(app.field('Label')).toHaveValue('Final quote');
+    await expect(app.button('Save')).toBeDisabled();
 
     await app.openMore('History');
     await expect(app.all('history-row')).toHaveText([/Final quote.*\$7\.50/]);

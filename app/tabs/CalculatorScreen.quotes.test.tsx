@@ -31,6 +31,12 @@ test('My RPM can become the default', async () => {
     expect(field('RPM')).toHaveDisplayValue('4.94');
 });
 
+test('short earnings are echoed in full, and an RPM that rounds to nothing cannot be the default', async () => {
+    await solve('My RPM', { Earnings: '$1.2k', Views: '9,000,000,000' });
+    expect([texts('solved'), texts('field-echo')]).toEqual([['$0.00'], ['$1.2k is $1,200.00']]);
+    expect(control('Make this my default RPM')).toBeDisabled();
+});
+
 test.each([
     ['Views needed', { Earnings: '5', RPM: '0' }, SOLVING_PROBLEMS.zeroRpm],
     ['Views needed', { Earnings: '9000000', RPM: '0.01' }, SOLVING_PROBLEMS.tooManyViews],

@@ -109,6 +109,19 @@ describe('saving', () => {
         await extract(BREAD);
         await tap('Send views to Calculator');
         expect(['Views', 'RPM', 'Label'].map((name) => field(name).props.value)).toEqual(['1,234,567', '1.5', '']);
+
+        await tap('Bring it back');
+        expect(['RPM', 'Label'].map((name) => field(name).props.value)).toEqual(['9', 'For the cake']);
+    });
+
+    test('views that were only sent are not kept as an unsaved estimate', async () => {
+        await launchApp();
+        for (const video of [CAKE, BREAD]) {
+            await open('Tags');
+            await extract(video);
+            await tap('Send views to Calculator');
+        }
+        expect(screen.queryByText('Bring it back')).toBeNull();
     });
 
     test.each([[['Clear all', 'Delete all']], [['Delete']]])(
@@ -252,13 +265,17 @@ describe('editing', () => {
         expect(texts('history-row')[1]).toBe('Revised | $6.00 | 4,000 views · RPM $1.50 | Edited today 13:30');
     });
 
-    test('ends when views are sent from Tags', async () => {
+    test('ends when views are sent from Tags, and keeps what was typed', async () => {
         await editSavedEstimate();
+        await type('Views', '7777');
         await open('Tags');
         await extract(BREAD);
         await tap('Send views to Calculator');
         await tap('Save');
         expect(savedViews()).toEqual([1000, BREAD.viewCount]);
+        await open('History');
+        await tapText('Old');
+        expect(field('Views')).toHaveDisplayValue('7777');
     });
 
     test('ends when its row is deleted', async () => {

@@ -53,7 +53,7 @@ export default function EstimateForm({ calculator }: { calculator: Calculator })
             {mode === 'rpm' && (
                 <LabelButton
                     label="Make this my default RPM"
-                    disabled={!calculator.estimate || calculator.isDefaultRpm}
+                    disabled={!calculator.canMakeDefaultRpm}
                     onPress={calculator.makeDefaultRpm}
                 />
             )}

@@ -19,7 +19,7 @@ export interface Calculator extends CalculatorFields {
     /** The numbers and the label are valid. */
     isComplete: boolean;
     canSave: boolean;
-    isDefaultRpm: boolean;
+    canMakeDefaultRpm: boolean;
     save: () => void;
     saveAsNew: () => void;
     share: () => void;
@@ -84,7 +84,8 @@ export function useCalculator(): Calculator {
         arrivalCount,
         isComplete: estimate !== undefined,
         canSave: !!estimate && !isSaving && (!!edit || !isStored),
-        isDefaultRpm: fields.estimate?.rpm === defaultRpm,
+        // A default of zero would start every estimate at $0.00.
+        canMakeDefaultRpm: Number(fields.estimate?.rpm) > 0 && fields.estimate?.rpm !== defaultRpm,
         save: () => store(editing),
         saveAsNew: () => store(undefined),
         share,

@@ -8,7 +8,7 @@ import { fieldsInView } from '@/lib/stores/calculatorDraft';
 import { showCount, showDollars } from '@/lib/utils/figures';
 import { solveEstimate } from '@/lib/utils/quotes';
 import { countCharacters } from '@/lib/utils/text';
-import { parseEarnings, parseRpm } from '@/lib/utils/typedDollars';
+import { isShortAmount, parseEarnings, parseRpm } from '@/lib/utils/typedDollars';
 import { hasTwoReadings } from '@/lib/utils/typedNumbers';
 import { parseViews } from '@/lib/utils/typedViews';
 import type { CalculatorMode, EstimateValues } from '@/types/calculation.types';
@@ -33,6 +33,11 @@ function echoViews(typed: string, views: number): string | undefined {
     return text === full || SHORT_ENOUGH.test(text) ? undefined : `${text} is ${full}`;
 }
 
+function echoEarnings(typed: string, dollars: string): string | undefined {
+    const isEasilyMisread = isShortAmount(typed) || hasTwoReadings(typed.replace(/[^\d.,]/g, ''));
+    return isEasilyMisread ? `${typed.trim()} is ${showDollars(dollars)}` : undefined;
+}
+
 export function useCalculatorFields(): CalculatorFields {
     const { draft } = useToolkit();
     const state = useStore(draft.state);
@@ -44,7 +49,6 @@ export function useCalculatorFields(): CalculatorFields {
     const earnings = parseEarnings(fields.earnings);
     const label = fields.label.trim();
     const solved = solveEstimate(fields.mode, { views, rpm, earnings });
-    const earningsText = fields.earnings.trim();
 
     return {
         mode: fields.mode,
@@ -58,10 +62,7 @@ export function useCalculatorFields(): CalculatorFields {
         rpm: { value: rpmText, onChangeText: (text) => draft.type({ rpm: text }), ...useFieldError(rpmText, rpm) },
         earnings: {
             value: fields.earnings,
-            echo:
-                earnings.ok && hasTwoReadings(earningsText.replace(/[^\d.,]/g, ''))
-                    ? `${earningsText} is ${showDollars(earnings.value)}`
-                    : undefined,
+            echo: earnings.ok ? echoEarnings(fields.earnings, earnings.value) : undefined,
             onChangeText: (text) => draft.type({ earnings: text }),
             ...useFieldError(fields.earnings, earnings),
         },

@@ -24,9 +24,9 @@ export interface DraftState {
     /** The default RPM when the fields were saved, until the user types again. */
     savedUnder?: string;
     defaultRpm: string;
-    /** An unsaved estimate that gave way to a saved edit. */
+    /** An unsaved estimate that gave way to a saved edit, or to a video's views. */
     setAside?: DraftFields;
-    /** Goes up each time that another screen fills the fields. */
+    /** Goes up each time that there is a new figure to bring into view: from another screen, or just saved. */
     arrivalCount: number;
     isSaving: boolean;
 }
@@ -51,11 +51,15 @@ function freshInView({ fresh, savedUnder, defaultRpm }: DraftState): DraftFields
     return savedUnder && savedUnder !== defaultRpm ? { ...fresh, rpm: undefined } : fresh;
 }
 
-export function fieldsInView(state: DraftState): DraftFields {
-    if (!state.edit) return freshInView(state);
-    const { views, rpm, label = '' } = state.edit.original;
-    return { ...BLANK, views: showCount(views), rpm, label, ...state.edit.typed };
-}
+const fieldsOf = ({ views, rpm, label = '' }: Calculation): DraftFields => ({
+    ...BLANK,
+    views: showCount(views),
+    rpm,
+    label,
+});
+
+export const fieldsInView = (state: DraftState): DraftFields =>
+    state.edit ? { ...fieldsOf(state.edit.original), ...state.edit.typed } : freshInView(state);
 
 const unsavedTyping = ({ fresh, savedUnder }: DraftState): DraftFields | undefined =>
     !savedUnder && [fresh.views, fresh.earnings, fresh.label].some((text) => text.trim()) ? fresh : undefined;
@@ -68,8 +72,10 @@ export function createCalculatorDraft(): CalculatorDraft {
         arrivalCount: 0,
         isSaving: false,
     }));
-    /** The typing of edits that another row or a delete interrupted, by estimate ID. */
+    /** The typing of edits that another row, a video or a delete interrupted, by estimate ID. */
     const interrupted = new Map<string, Partial<DraftFields>>();
+    /** The fields as a video last filled them. Until they are changed they hold no work of the user's. */
+    let sent: DraftFields | undefined;
     const arrive = (change: Partial<DraftState>): void =>
         state.setState(({ arrivalCount }) => ({ ...change, arrivalCount: arrivalCount + 1 }));
 
@@ -93,13 +99,13 @@ export function createCalculatorDraft(): CalculatorDraft {
                 };
             }),
 
-        startWithViews: (views) =>
-            arrive({
-                fresh: { ...BLANK, views: showCount(views) },
-                edit: undefined,
-                saved: undefined,
-                savedUnder: undefined,
-            }),
+        startWithViews(views) {
+            const before = state.getState();
+            const setAside = (before.fresh === sent ? undefined : unsavedTyping(before)) ?? before.setAside;
+            keepTyping();
+            sent = { ...BLANK, views: showCount(views) };
+            arrive({ fresh: sent, edit: undefined, saved: undefined, savedUnder: undefined, setAside });
+        },
 
         followDefaultRpm: (defaultRpm) => state.setState({ defaultRpm }),
 
@@ -119,8 +125,9 @@ export function createCalculatorDraft(): CalculatorDraft {
             })),
 
         followEstimate(key, now) {
-            const { edit, saved } = state.getState();
-            if (saved && estimateRecords.keyOf(saved) === key) state.setState({ saved: now });
+            const { edit, saved, savedUnder } = state.getState();
+            if (saved && estimateRecords.keyOf(saved) === key)
+                state.setState({ saved: now, ...(now && savedUnder && { fresh: fieldsOf(now) }) });
             if (!edit || estimateRecords.keyOf(edit.original) !== key) return;
             if (!now) keepTyping();
             state.setState({ edit: now && { ...edit, original: now } });
@@ -136,14 +143,7 @@ export function createCalculatorDraft(): CalculatorDraft {
             const { edit, fresh, defaultRpm } = state.getState();
             const setAside = (edit && unsavedTyping(before)) ?? before.setAside;
             if (edit !== before.edit || fresh !== before.fresh) state.setState({ saved });
-            else
-                state.setState({
-                    saved,
-                    fresh: fieldsInView(before),
-                    savedUnder: defaultRpm,
-                    edit: undefined,
-                    setAside,
-                });
+            else arrive({ saved, fresh: fieldsInView(before), savedUnder: defaultRpm, edit: undefined, setAside });
             return true;
         },
     };

@@ -9,6 +9,7 @@ import {
     readDecimal,
     withAsciiDigits,
 } from '@/lib/utils/typedNumbers';
+import { parseViews } from '@/lib/utils/typedViews';
 import type { Parsed } from '@/types/input.types';
 
 const US_DOLLARS = String.raw`(?:US ?\$|\$ ?US|USD|\$)`;
@@ -48,5 +49,11 @@ export const parseRpm = (typed: string): Parsed<string> =>
         ? refuse(RPM_PROBLEMS.twoReadings)
         : parseDollars(typed, { max: MAX_RPM, problems: RPM_PROBLEMS });
 
-export const parseEarnings = (typed: string): Parsed<string> =>
-    parseDollars(typed, { max: MAX_EARNINGS, problems: EARNINGS_PROBLEMS });
+/** Whether earnings are shortened as views are, such as `$1.2K`. */
+export const isShortAmount = (typed: string): boolean =>
+    typed.length <= MAX_TYPED_LENGTH && /\d ?[km]$/i.test(amountIn(typed));
+
+export function parseEarnings(typed: string): Parsed<string> {
+    const inFull = isShortAmount(typed) ? parseViews(amountIn(typed)) : undefined;
+    return parseDollars(inFull?.ok ? String(inFull.value) : typed, { max: MAX_EARNINGS, problems: EARNINGS_PROBLEMS });
+}
