@@ -178,6 +178,14 @@ test.describe('on a small phone', () => {
         await expect(app.all('revenue')).toBeInViewport({ ratio: 1 });
     });
 
+    test('Save brings the saved figure into view', async ({ app }) => {
+        await app.goTo('Calculator');
+        await app.field('Views').fill('250000');
+        await app.button('See past estimates').scrollIntoViewIfNeeded();
+        await app.tap('Save');
+        await expect(app.text('Estimated revenue')).toBeInViewport({ ratio: 1 });
+    });
+
     test('a term becomes a list on the clipboard, whose meter stays in view', async ({ app, page }) => {
         await app.goTo('Keywords');
         await app.search('baking');
@@ -190,6 +198,15 @@ test.describe('on a small phone', () => {
         await expect(app.field('Add a tag')).not.toBeInViewport();
         await expect(app.text(/^\d+ of 500 characters$/)).toBeInViewport();
     });
+});
+
+test('a pasted column of tags is a list, and Enter adds it', async ({ app, page }) => {
+    await app.tap(/^My tags/);
+    await app.writeClipboard('rye bread\r\noven\nパン\n');
+    await app.field('Add a tag').press('ControlOrMeta+v');
+    await page.keyboard.press('Enter');
+    await expect(app.all('my-tag')).toHaveText([/rye bread/, /oven/, /パン/]);
+    await expect(app.field('Add a tag')).toHaveValue('');
 });
 
 test('a quote is copied where there is no share sheet, and History downloads as a CSV', async ({ app, page }) => {

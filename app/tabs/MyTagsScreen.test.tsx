@@ -104,6 +104,13 @@ test('each removal has its own Undo, and half-typed text outlasts a change of ta
     expect(field('Add a tag')).toHaveDisplayValue('half typ');
 });
 
+test('an addition counts only the tags that are new', async () => {
+    await addVideos(BREAD);
+    await tap(/^My tags/);
+    await submit('Add a tag', 'sourdough\nrye\noven\n', 'Add');
+    expect(screen.getByText('Added 2 tags to My tags')).toBeOnTheScreen();
+});
+
 test('the meter says how much to drop', async () => {
     await launchApp();
     await tap(/^My tags/);

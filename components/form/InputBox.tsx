@@ -22,6 +22,7 @@ export default function InputBox({
     const [hasFocus, setHasFocus] = useState(false);
     const palette = usePalette();
     const colour = isInvalid ? 'border-danger' : hasFocus ? 'border-link' : 'border-outline';
+    const lines = input.multiline ? 'max-h-32 py-3 web:[field-sizing:content]' : 'py-2';
     return (
         <View className="min-h-12 flex-row items-center gap-2 rounded-xl bg-page pl-3">
             {/* The border is its own layer, so that thickening it on focus moves nothing. */}
@@ -45,7 +46,7 @@ export default function InputBox({
                     setHasFocus(false);
                     onBlur?.(event);
                 }}
-                className="min-h-12 min-w-0 flex-1 py-2 pl-0 pr-2 text-[16px] text-ink web:outline-none"
+                className={`min-h-12 min-w-0 flex-1 pl-0 pr-2 text-[16px] text-ink web:outline-none ${lines}`}
                 // One font throughout: a change while typing breaks the composing of Japanese, Korean and Chinese on iOS.
                 style={useFontStyle('regular')}
             />

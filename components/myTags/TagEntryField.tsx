@@ -12,6 +12,9 @@ export default function TagEntryField({ entry }: { entry: TagEntry }): ReactNode
             <InputBox
                 label="Add a tag"
                 placeholder="Add a tag, or a list"
+                // A one-line field would turn a pasted column into one long tag. Return still submits.
+                multiline
+                blurOnSubmit
                 value={entry.text}
                 isInvalid={entry.error !== undefined}
                 onChangeText={entry.change}

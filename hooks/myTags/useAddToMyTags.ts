@@ -3,6 +3,9 @@ import { useMyTagsChange, type ChangeOutcome } from '@/hooks/myTags/useMyTagsCha
 import { feedback } from '@/lib/services/device/feedback';
 import { showCountOf } from '@/lib/utils/figures';
 import { withChoices, withVideos } from '@/lib/utils/myTagsChanges';
+import { myTagRows, tickedTags } from '@/lib/utils/myTagsRows';
+import { tagKey } from '@/lib/utils/tagCounts';
+import type { MyTags } from '@/types/myTags.types';
 import type { FetchedRecord } from '@/types/record.types';
 import type { VideoPreview } from '@/types/video.types';
 
@@ -11,6 +14,14 @@ export interface AddToMyTags {
     addVideos: (videos: readonly VideoPreview[]) => Promise<boolean>;
     addTrendingTag: (tag: string, source: FetchedRecord) => Promise<boolean>;
     addTypedTags: (tags: readonly string[]) => Promise<boolean>;
+}
+
+function describeNewTags(tags: readonly string[], before: MyTags): string {
+    const ticked = new Set(tickedTags(myTagRows(before)).map(tagKey));
+    const unticked = tags.filter((tag) => !ticked.has(tagKey(tag)));
+    // Adding only what the app had ticked still makes those tags the user's own.
+    const added = unticked.length ? unticked : tags;
+    return added.length === 1 ? `“${added[0]}”` : showCountOf(added.length, 'tag');
 }
 
 export function useAddToMyTags(): AddToMyTags {
@@ -32,10 +43,9 @@ export function useAddToMyTags(): AddToMyTags {
         { fetchedAt, sample }: FetchedRecord,
     ): Promise<boolean> {
         const choices = tags.map((tag) => ({ tag, isTicked: true, origin, datedAt: fetchedAt, sample }));
-        const what = tags.length === 1 ? `“${tags[0]}”` : showCountOf(tags.length, 'tag');
         return change(
             (list) => withChoices(list, choices),
-            () => `Added ${what} to My tags`,
+            (before) => `Added ${describeNewTags(tags, before)} to My tags`,
         ).then(report);
     }
 
