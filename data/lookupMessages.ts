@@ -45,9 +45,11 @@ export const FAILURE_COPY: Record<FailureKind, FailureCopy> = {
     server: { title: 'YouTube data is unavailable right now', advice: 'Retry in a moment.' },
 };
 
-export const OFFLINE_WITH_DATA = "You're offline.";
-
 export function failureTitle(failure: FailureKind, subject: LookupSubject): string {
     const { title } = FAILURE_COPY[failure];
     return typeof title === 'string' ? title : title[subject];
 }
+
+/** Why a saved copy is standing in. */
+export const savedCopyReason = (failure: FailureKind, subject: LookupSubject): string =>
+    failure === 'offline' ? "You're offline." : failureTitle(failure, subject);

@@ -15,6 +15,12 @@ export type FailureKind =
     | 'badReply'
     | 'server';
 
+export interface RefreshOutcome {
+    /** What is on screen afterwards, which after a failure is the saved copy. */
+    record?: FetchedRecord;
+    failure?: FailureKind;
+}
+
 /** Where a lookup stands, in the terms that every screen shows. */
 export interface LookupStatus {
     subject: LookupSubject;
@@ -25,6 +31,6 @@ export interface LookupStatus {
     /** When the record on screen was fetched, if it could not be confirmed as current. */
     savedCopyAt?: string;
     isSample: boolean;
-    /** Asks the backend now, however fresh the saved copy is. Resolves with the record if it is a current one. */
-    refresh: () => Promise<FetchedRecord | undefined>;
+    /** Asks the backend now, however fresh the saved copy is. */
+    refresh: () => Promise<RefreshOutcome>;
 }

@@ -132,6 +132,7 @@ describe('a saved copy', () => {
             await tap('Refresh');
             expect(screen.getByText(SAVED_COPY)).toBeOnTheScreen();
             expect(screen.getByText(message)).toBeOnTheScreen();
+            expect(screen.getByText(`Not refreshed. ${message}`)).toBeOnTheScreen();
             expect(screen.queryByText(/The latest data/)).toBeNull();
 
             api.stamp = undefined;

@@ -5,7 +5,7 @@ import type { GlyphName } from '@/components/ui/Glyph';
 import Notice from '@/components/ui/Notice';
 import SkeletonRows from '@/components/ui/SkeletonRows';
 import StatusView from '@/components/ui/StatusView';
-import { FAILURE_COPY, failureTitle, OFFLINE_WITH_DATA } from '@/data/lookupMessages';
+import { FAILURE_COPY, failureTitle, savedCopyReason } from '@/data/lookupMessages';
 import { showDate } from '@/lib/utils/dates';
 import type { FailureKind, LookupStatus } from '@/types/lookup.types';
 
@@ -55,7 +55,7 @@ export default function LookupStatusView({ status, skeletonRows = 2, about }: Lo
                 <Notice
                     icon={icon}
                     title={`${prefix}Showing a saved copy, ${showDate(savedCopyAt)}`}
-                    detail={failure === 'offline' ? OFFLINE_WITH_DATA : failureTitle(failure, subject)}
+                    detail={savedCopyReason(failure, subject)}
                 >
                     <LabelButton kind="link" label="Retry" onPress={refresh} />
                 </Notice>

@@ -7,7 +7,7 @@ import { useComeback } from '@/hooks/lookup/useComeback';
 import { failureKind } from '@/lib/services/backend/lookupFailure';
 import { isCurrent, lookupQuery } from '@/lib/services/lookups/lookupQuery';
 import type { LookupSource } from '@/lib/services/lookups/lookupSources';
-import type { LookupStatus } from '@/types/lookup.types';
+import type { LookupStatus, RefreshOutcome } from '@/types/lookup.types';
 import type { FetchedRecord } from '@/types/record.types';
 
 export interface Lookup<T> extends LookupStatus {
@@ -66,11 +66,14 @@ export function useLookup<T extends FetchedRecord>(
         if (source.isScarce ? neverArrived : !isSettled) repeat();
     });
 
-    async function refresh(): Promise<T | undefined> {
-        if (key === undefined) return undefined;
+    async function refresh(): Promise<RefreshOutcome> {
+        if (key === undefined) return {};
         await queries.invalidateQueries({ queryKey: query.queryKey, refetchType: 'none' });
         const result = await refetch({ cancelRefetch: false });
-        return result.error || result.data?.heldBack ? undefined : result.data?.record;
+        return {
+            record: result.data?.record,
+            failure: result.error ? failureKind(result.error) : result.data?.heldBack,
+        };
     }
 
     const failure =
