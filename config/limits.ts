@@ -58,7 +58,7 @@ export const MY_TAGS = { maxVideos: 50, maxOwnTags: 300, maxTagLength: 100 } as 
 
 export const DEFAULT_RPM = '1.5';
 export const UNDO_MS = 5 * SECOND_MS;
-export const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 500;
 export const RECENT_REGION_COUNT = 4;
 
 export const INTERSTITIAL_GAP_MS = 4 * MINUTE_MS;

@@ -84,6 +84,23 @@ test('a double tap on Delete removes one row, and one on Undo removes none', asy
     await expect(app.tab('More')).toHaveAttribute('aria-selected', 'true');
 });
 
+test('a finger that drums on Delete removes one row', async ({ app, page }) => {
+    await doubleTap(deleteIn(app, 'Estimate 2'), Array(6).fill(150));
+    expect(await storedCount(page)).toBe(ESTIMATE_COUNT - 1);
+});
+
+test('Undo takes no tap in the moment that it appears', async ({ app, page }) => {
+    const isHitAtOnce = page.waitForFunction(() => {
+        const undo = document.querySelector('[aria-label=Undo]');
+        const { x, y, width, height } = undo?.getBoundingClientRect() ?? {};
+        return undo && [undo.contains(document.elementFromPoint(x + width / 2, y + height / 2))];
+    });
+    await deleteIn(app, 'Estimate 2').tap();
+    expect(await (await isHitAtOnce).jsonValue()).toEqual([false]);
+    await app.tap('Undo');
+    await expect(app.text('Estimate 2')).toBeVisible();
+});
+
 test('an Undo that comes just too late lands on nothing', async ({ app, page }) => {
     await deleteIn(app, 'Estimate 2').tap();
     const { x, y, width, height } = await app.button('Undo').boundingBox();

@@ -1,3 +1,5 @@
+import { createElement } from 'react';
+
 const newDevice = () => ({
     region: 'US',
     /** Android's API level. */
@@ -13,11 +15,14 @@ const newDevice = () => ({
     pictures: {} as Record<string, { status?: number; width?: number; height?: number; hangs?: boolean }>,
     /** The cache folder, by URI. A download's content is the address that it came from. */
     files: new Map<string, { content: string; lastModified: number }>(),
+    /** What the image library has on disk. */
+    cachedPictures: [] as string[],
     photos: [] as string[],
     /** The content of each file or message that reached the share sheet. */
     shared: [] as string[],
     /** The ad, permission and save steps, in the order that they happened. */
     steps: [] as string[],
+    /** The last URL that opened the app, until it is cleared. */
     launchUrl: null,
     /** What another app has shared to this one, until it is cleared. */
     incomingShare: null,
@@ -94,6 +99,22 @@ export const modules = {
             device.clipboard = text;
             return true;
         },
+    },
+    image: {
+        // A host component that also has the library's static methods.
+        Image: Object.assign((props) => createElement('Image', props), {
+            loadAsync: (url) =>
+                new Promise((resolve) => {
+                    device.cachedPictures.push(url);
+                    if (!pictureAt(url).hangs) resolve({ ...pictureAt(url), release: () => undefined });
+                }),
+            clearDiskCache: async () => void (device.cachedPictures = []),
+        }),
+    },
+    linking: {
+        addEventListener: listen,
+        getLinkingURL: () => device.launchUrl,
+        clearInitialURL: () => void (device.launchUrl = null),
     },
     localization: { getLocales: () => [{ regionCode: device.region }] },
     fileSystem: { File, Paths: { cache } },

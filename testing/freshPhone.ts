@@ -1,5 +1,5 @@
 import axios, { AxiosError } from 'axios';
-import { AppState, Image, Linking, Platform, Share } from 'react-native';
+import { AppState, Platform, Share } from 'react-native';
 
 import { connection } from '@/testing/connection';
 import { device, listen, pictureAt, resetDevice } from '@/testing/device';
@@ -19,13 +19,7 @@ beforeEach(() => {
         if (connection.isConnected === false) throw new AxiosError('Network Error');
         return { config, status: pictureAt(config.url).status };
     };
-    jest.spyOn(Image, 'getSize').mockImplementation((url, onSize) => {
-        const { width, height, hangs } = pictureAt(url);
-        if (!hangs) onSize(width, height);
-    });
     jest.spyOn(AppState, 'addEventListener').mockImplementation(listen);
-    jest.spyOn(Linking, 'addEventListener').mockImplementation(listen);
-    jest.spyOn(Linking, 'getInitialURL').mockImplementation(async () => device.launchUrl);
     jest.spyOn(Share, 'share').mockImplementation(({ message }) => {
         device.shared.push(message);
         return new Promise((resolve) => setTimeout(resolve, SHEET_OPENS_MS));

@@ -15,6 +15,8 @@ jest.mock('@react-native-async-storage/async-storage', () => require('./storage'
 jest.mock('@react-native-community/netinfo', () => require('./connection').netInfo);
 jest.mock('expo-clipboard', () => require('./device').modules.clipboard);
 jest.mock('expo-file-system', () => require('./device').modules.fileSystem);
+jest.mock('expo-image', () => require('./device').modules.image);
+jest.mock('expo-linking', () => require('./device').modules.linking);
 jest.mock('expo-localization', () => require('./device').modules.localization);
 jest.mock('expo-media-library', () => require('./device').modules.mediaLibrary);
 jest.mock('expo-sharing', () => require('./device').modules.sharing);
@@ -23,5 +25,4 @@ jest.mock('expo-font', () => ({ FontDisplay: {}, useFonts: () => [true] }));
 jest.mock('expo-splash-screen', () => ({ hide: () => undefined }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: async () => undefined }));
 jest.mock('expo-haptics', () => ({ ImpactFeedbackStyle: {}, impactAsync: async () => undefined }));
-jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');

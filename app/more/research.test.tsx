@@ -199,6 +199,14 @@ describe('Thumbnails', () => {
         expect([device.photos.length, device.files.size]).toEqual([1, 0]);
     });
 
+    test('Clear lookup cache removes the copies that measuring left', async () => {
+        await openSizes();
+        expect(device.cachedPictures).not.toEqual([]);
+        await open('Settings');
+        await tap('Clear lookup cache');
+        expect(device.cachedPictures).toEqual([]);
+    });
+
     test('Android 11 and later are asked for no permission', async () => {
         device.apiLevel = 30;
         await openSizes();

@@ -227,12 +227,14 @@ describe('a slow reply', () => {
 describe('a link from outside', () => {
     const deepLink = (text) => `creator-toolkit://?link=${encodeURIComponent(text)}`;
 
-    test('opens its tags from a cold start, and not again on a return to the app', async () => {
+    test('opens its tags from a cold start, and not again on a return or a reload', async () => {
         device.launchUrl = deepLink(`Look ${linkTo(BREAD)}`);
-        await launchApp();
+        const app = await launchApp();
         expect(texts('tag-chip')).toEqual(BREAD.tags);
         await tap('Clear');
         await switchApps();
+        expect(texts('tag-chip')).toEqual([]);
+        await app.restart();
         expect(texts('tag-chip')).toEqual([]);
     });
 
@@ -271,16 +273,25 @@ describe('a link from outside', () => {
         expect(texts('tag-chip')).toEqual([]);
 
         device.incomingShare = linkTo(CAKE);
-        await happen(() => emit('url', { url: device.launchUrl }));
+        await happen(() => emit('url', { url: 'creator-toolkit://expo-sharing' }));
         expect(texts('tag-chip')).toEqual(expected(CAKE));
+    });
+
+    test('shared to an app that Android had stopped wins over the link that first opened it', async () => {
+        Object.assign(device, { launchUrl: deepLink(linkTo(BREAD)), incomingShare: linkTo(CAKE) });
+        await launchApp();
+        expect(texts('tag-chip')).toEqual((Platform.OS === 'android' ? CAKE : BREAD).tags);
     });
 });
 
-test('the spot of a press is covered for the length of a double tap', async () => {
+test('the spot of a press is covered until the finger has stopped tapping', async () => {
     await launchApp();
     await fireEvent.press(control('Paste'), { nativeEvent: { pageX: 100, pageY: 200 } });
     await wait(150);
     expect(all('tap-shield')[0]).toHaveStyle({ left: 76, top: 176, width: 48, height: 48 });
-    await wait(200);
+    await fireEvent(all('tap-shield')[0], 'responderGrant');
+    await wait(350);
+    expect(all('tap-shield')).toHaveLength(1);
+    await wait();
     expect(all('tap-shield')).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { DOUBLE_TAP_MS } from '@/config/limits';
-import { forgetTap, lastTap } from '@/context/lastTap';
+import { forgetTap, lastTap, noteTap } from '@/context/lastTap';
 
 /** About as far as a finger strays between the two halves of a double tap. */
 const REACH = 24;
@@ -25,6 +25,9 @@ export default function TapShield(): ReactNode {
         <View
             testID="tap-shield"
             collapsable={false}
+            // A finger that is still tapping keeps the cover up.
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={() => noteTap(tap.x, tap.y)}
             className="absolute select-none"
             style={{ left: tap.x - REACH, top: tap.y - REACH, width: 2 * REACH, height: 2 * REACH }}
         />

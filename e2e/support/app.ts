@@ -104,13 +104,15 @@ export async function drag(page: Page, from, by) {
     await devTools.detach();
 }
 
-/** Two taps on one spot, whatever has come to be there by the second. */
-export async function doubleTap(target: Locator) {
+/** Two taps on one spot, or more, whatever has come to be there since the first. */
+export async function doubleTap(target: Locator, gapsMs = [150]) {
     await target.tap({ trial: true });
     const { x, y, width, height } = await target.boundingBox();
     const page = target.page();
     await page.touchscreen.tap(x + width / 2, y + height / 2);
-    await page.waitForTimeout(150);
-    await page.touchscreen.tap(x + width / 2, y + height / 2);
+    for (const gap of gapsMs) {
+        await page.waitForTimeout(gap);
+        await page.touchscreen.tap(x + width / 2, y + height / 2);
+    }
     await expect(page.getByTestId('tap-shield')).toHaveCount(0);
 }

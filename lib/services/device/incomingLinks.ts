@@ -1,5 +1,6 @@
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { linkParameter } from '@/lib/utils/linkParameter';
 
@@ -12,11 +13,14 @@ function takeSharedText(): string {
 
 /** Calls back with the text of each link or share that opens the app, the launch included. Returns the way to stop. */
 export function watchIncomingLinks(onText: (text: string) => void): () => void {
-    function receive(url: string | null | undefined): void {
-        const text = linkParameter(url ?? '') || takeSharedText();
+    function receive(url: string | null): void {
+        clearInitialURL();
+        // When a share wakes an app that Android had stopped, the URL is still the one that first opened it.
+        const text = takeSharedText() || linkParameter(url ?? '');
         if (text) onText(text);
     }
-    Linking.getInitialURL().then(receive, () => undefined);
-    const subscription = Linking.addEventListener('url', ({ url }) => receive(url));
+    // React Native's own initial URL would miss a link that came while the JavaScript was still starting.
+    receive(getLinkingURL());
+    const subscription = addEventListener('url', ({ url }) => receive(url));
     return () => subscription.remove();
 }

@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 // The cache folder also holds other libraries' files.
 const OUR_FILES = /^(thumbnail|estimates)-/;
@@ -11,4 +12,6 @@ export async function discardScratchFiles(olderThanMs = -Infinity): Promise<void
         const isOurs = entry instanceof File && OUR_FILES.test(entry.name);
         if (isOurs && Date.now() - (entry.lastModified ?? 0) > olderThanMs) entry.delete();
     }
+    // Measuring a thumbnail leaves a copy there. Pictures on screen are only ever held in memory.
+    await Image.clearDiskCache();
 }

@@ -1,9 +1,8 @@
-import { Image } from 'react-native';
-
 import { REQUEST_TIMEOUT_MS } from '@/config/limits';
 import { imageAddress } from '@/lib/services/backend/backendAddress';
 import { send } from '@/lib/services/backend/http';
 import { LookupFailure } from '@/lib/services/backend/lookupFailure';
+import { measurePicture } from '@/lib/services/pictures/measurePicture';
 import { isPlaceholder } from '@/lib/utils/thumbnails';
 import type { LoadedThumbnail, Thumbnail } from '@/types/video.types';
 
@@ -16,15 +15,12 @@ export interface ProbedSizes {
 
 const TRY_LATER_STATUSES = [408, 429];
 
-const measure = (url: string): Promise<{ width: number; height: number }> =>
-    new Promise((resolve, reject) => Image.getSize(url, (width, height) => resolve({ width, height }), reject));
-
 async function probe({ key, url: listedUrl }: Thumbnail): Promise<LoadedThumbnail[]> {
     const url = imageAddress(listedUrl);
     // A missing size is a 404 that carries a valid picture, so only its status gives it away.
     const { status } = await send({ url, method: 'HEAD' });
     if (status >= 500 || TRY_LATER_STATUSES.includes(status)) throw new LookupFailure('server');
-    const size = status === 200 ? await measure(url) : undefined;
+    const size = status === 200 ? await measurePicture(url) : undefined;
     return size && !isPlaceholder(key, size) ? [{ key, url, ...size }] : [];
 }
 
