@@ -13,14 +13,19 @@ const LEFT_OUT = {
         'src/layoutReanimation/defaultAnimations/index',
         'src/layoutReanimation/defaultTransitions/index',
         'src/screenTransition/index',
+        'src/component/PerformanceMonitor',
+        'src/hook/useAnimatedSensor',
     ],
     'react-native-gesture-handler': ['src/v3/components/index', 'src/components/Pressable/index'],
-    'react-native-svg': ['src/xml'],
+    'react-native-svg': ['src/xml', 'src/elements/filters'],
 };
 
 const LEFT_OUT_PATHS = Object.entries(LEFT_OUT).flatMap(([name, files]) => files.map((file) => `${name}/${file}`));
 
-/** Whether a resolved file is one of them, in any of its module formats. */
-const isLeftOut = (path) => LEFT_OUT_PATHS.includes(/.*node_modules\/(.+)\.\w+$/.exec(path.replaceAll('\\', '/'))?.[1]);
+/** Whether a resolved file is one of them, in any of its module formats, or is in a folder that is. */
+function isLeftOut(path) {
+    const [, name = ''] = /.*node_modules\/(.+?)(\.\w+)?$/.exec(path.replaceAll('\\', '/')) ?? [];
+    return LEFT_OUT_PATHS.some((leftOut) => `${name}/`.startsWith(`${leftOut}/`));
+}
 
 module.exports = { LEFT_OUT_PATHS, isLeftOut };
