@@ -7,7 +7,7 @@ import { TOURS } from '@/e2e/support/tours';
 const DOUBLE_TEXT = `
     .text-xs { font-size: 24px !important; line-height: 32px !important }
     .text-sm { font-size: 28px !important; line-height: 40px !important }
-    .text-base, input { font-size: 32px !important; line-height: 48px !important }
+    .text-base, input, textarea { font-size: 32px !important; line-height: 48px !important }
     .text-lg { font-size: 36px !important; line-height: 56px !important }
     .text-3xl { font-size: 60px !important; line-height: 72px !important }`;
 

@@ -49,6 +49,13 @@ test.each([
     expect(control('Share')).toBeDisabled();
 });
 
+test('large text grows a figure only as far as one line holds it', async () => {
+    await solve('Revenue', { Views: '250000' });
+    expect(screen.getByText('$375.00')).toHaveProp('maxFontSizeMultiplier', 2);
+    await type('Views', '10,000,000,000');
+    expect(screen.getByText('$15,000,000.00')).toHaveProp('maxFontSizeMultiplier', 1);
+});
+
 test('Share gives one plain message, with its label after a save too', async () => {
     await launchApp('Calculator');
     await saveEstimate('1.2M', 'Spring <offer>');

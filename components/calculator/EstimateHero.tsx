@@ -9,8 +9,8 @@ import type { CalculatorFields } from '@/hooks/calculator/useCalculatorFields';
 import { MISSING_FIGURE, showCount, showCountOf, showDollars } from '@/lib/utils/figures';
 import type { CalculatorMode, EstimateValues } from '@/types/calculation.types';
 
-/** Longer figures would not fit a 320 px screen at the big size. */
-const LONGEST_BIG_FIGURE = 14;
+/** How many characters of each size fit on one line of a 320 px screen. */
+const CHARACTERS_THAT_FIT = { figure: 14, title: 23 };
 
 interface Wording {
     title: string;
@@ -48,6 +48,7 @@ export default function EstimateHero({
 }: Pick<CalculatorFields, 'mode' | 'estimate' | 'target' | 'problem'>): ReactNode {
     const wording = WORDING[mode];
     const figure = estimate ? wording.figure(estimate) : MISSING_FIGURE;
+    const size = figure.length > CHARACTERS_THAT_FIT.figure ? 'title' : 'figure';
     // Rounding the answer can move the revenue that is saved and shared away from the earnings that were entered.
     const drifts = estimate && mode !== 'revenue' && Number(estimate.revenue) !== Number(target);
     return (
@@ -59,7 +60,9 @@ export default function EstimateHero({
                 <Typography
                     testID={mode === 'revenue' ? 'revenue' : 'solved'}
                     aria-live="polite"
-                    variant={figure.length > LONGEST_BIG_FIGURE ? 'title' : 'figure'}
+                    variant={size}
+                    // A phone's large text must not break an amount in two.
+                    maxFontSizeMultiplier={CHARACTERS_THAT_FIT[size] / figure.length}
                     tone="on-hero"
                     className="leading-10"
                 >

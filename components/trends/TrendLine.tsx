@@ -6,7 +6,7 @@ import Typography from '@/components/ui/Typography';
 import { usePalette } from '@/context/look';
 import { trendRuns, type DayCount } from '@/lib/utils/trendLine';
 
-const [WIDTH, HEIGHT, INSET] = [120, 26, 2];
+const [WIDTH, HEIGHT, INSET] = [100, 26, 2];
 
 /** Channels by day, on a scale from none to the row's own peak, which stands beside it. */
 export default function TrendLine({ points }: { points: readonly DayCount[] }): ReactNode {
