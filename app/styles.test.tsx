@@ -7,7 +7,7 @@ import { injectData } from 'react-native-css-interop/dist/runtime/native/styles'
 import { PALETTE } from '@/config/palette';
 import { launchApp } from '@/testing/launchApp';
 import { BREAD } from '@/testing/records';
-import { control, extract, open, tap } from '@/testing/user';
+import { control, extract, open, search, tap } from '@/testing/user';
 
 // Elsewhere `className` does nothing. Here the stylesheet is compiled as Metro compiles it for a phone.
 beforeAll(() => {
@@ -41,4 +41,11 @@ test('a phone draws the palette in both themes, full-size targets, and a pressed
     await tap('Dark');
     await open('Tags');
     expectColour(styleOf(screen.getByText('3 tags')).color, PALETTE.dark.ink);
+});
+
+test('Search is the one strong action in Keywords, and Make hashtags is quiet', async () => {
+    await launchApp('Keywords');
+    await search('bread');
+    expectColour(styleOf(control('Search')).backgroundColor, PALETTE.light.orange);
+    for (const label of screen.getAllByText('Make hashtags')) expectColour(styleOf(label).color, PALETTE.light.muted);
 });

@@ -76,9 +76,13 @@ const deleteIn = (app, label) =>
         .filter({ has: app.text(label) })
         .getByRole('button', { name: 'Delete' });
 
-test('a double tap on Delete removes one row, and one on Undo removes none', async ({ app, page }) => {
+test('a double tap on Delete removes one row', async ({ app, page }) => {
     await doubleTap(deleteIn(app, 'Estimate 2'));
     expect(await storedCount(page)).toBe(ESTIMATE_COUNT - 1);
+});
+
+test('a double tap on Undo brings the row back, and removes no other', async ({ app, page }) => {
+    await deleteIn(app, 'Estimate 2').tap();
     await doubleTap(app.button('Undo'));
     expect(await storedCount(page)).toBe(ESTIMATE_COUNT);
     await expect(app.tab('More')).toHaveAttribute('aria-selected', 'true');

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import axios, { AxiosError } from 'axios';
 import { Platform } from 'react-native';
 
 import { DAY_MS, SECOND_MS } from '@/config/limits';
@@ -39,10 +40,15 @@ describe('Keywords', () => {
         expect(api.calls.at(-1)).toEqual(['hashtags', expect.objectContaining({ keyword: 'easy bread' })]);
     });
 
-    test('says how many videos it read and where they rank, and shows their titles whole', async () => {
+    test('says how many videos it read and where they rank', async () => {
         await launchApp('Keywords');
         await search('bread');
         expect(screen.getByText(/of the top 2 videos for this term in the US/)).toBeOnTheScreen();
+    });
+
+    test('shows the ranking titles whole', async () => {
+        await launchApp('Keywords');
+        await search('bread');
         expect(screen.getByText(BREAD.title).props.numberOfLines).toBeUndefined();
     });
 
@@ -102,8 +108,46 @@ describe('Hashtags', () => {
         await tap('Regenerate');
         await tap('Copy all');
         expect(device.clipboard).toBe(['#baking', ...numbered('#bake', 98).slice(49)].join(' '));
+    });
+
+    test('Generate after Regenerate gives the best set again', async () => {
+        await launchApp('Hashtags');
+        await generate('baking');
+        const best = texts('hashtag-chip');
+        await tap('Regenerate');
+        expect(texts('hashtag-chip')).not.toEqual(best);
         await tap('Generate');
-        expect(texts('hashtag-chip')).toEqual(['#baking', ...numbered('#bake', 49)]);
+        expect(texts('hashtag-chip')).toEqual(best);
+    });
+
+    test.each([
+        ['C#', '#csharp'],
+        ['C++', '#cpp'],
+        ['ｹﾞｰﾑ', '#ゲーム'],
+    ])('the keyword %s becomes %s', async (keyword, hashtag) => {
+        await launchApp('Hashtags', { backend: { hashtagPool: [] } });
+        await generate(keyword);
+        expect(texts('hashtag-chip')[0]).toBe(hashtag);
+    });
+
+    test.each([
+        ['doubles no word', 'baking tips', /tips.*tips/],
+        ['glues no English to another script', 'ゲーム実況', /[a-z]/],
+    ])('padding %s', async (_, keyword, flaw) => {
+        await launchApp('Hashtags', { backend: { hashtagPool: [] } });
+        await generate(keyword);
+        expect(all('hashtag-chip')).toHaveLength(50);
+        expect(texts('hashtag-chip').filter((hashtag) => flaw.test(hashtag))).toEqual([]);
+    });
+
+    test('the choices survive going back to the menu', async () => {
+        await launchApp('Hashtags');
+        await generate('baking');
+        await tapText('#bake1');
+        await tap('Back');
+        await tap('Hashtags');
+        await generate('baking');
+        expect(screen.getByText(/of 50 selected/)).toHaveTextContent('49 of 50 selected');
     });
 
     test('Back returns to Keywords, and the choices are there on the way back in', async () => {
@@ -177,6 +221,17 @@ describe('Thumbnails', () => {
         expect([all('thumbnail-tile').length, screen.queryByText(/could not be checked/)]).toEqual([4, null]);
     });
 
+    test('says that a size whose request timed out could not be checked', async () => {
+        const imageHost = axios.defaults.adapter;
+        axios.defaults.adapter = async (config) => {
+            if (config.url === pictureUrl(BREAD.videoId, 'maxres')) throw new AxiosError('timeout exceeded');
+            return imageHost(config);
+        };
+        await openSizes();
+        expect(all('thumbnail-tile')).toHaveLength(3);
+        expect(screen.getByText('Some sizes could not be checked')).toBeOnTheScreen();
+    });
+
     test('a second tap on Share during a slow download opens no second sheet', async () => {
         await openSizes();
         device.downloadMs = SECOND_MS;
@@ -244,4 +299,11 @@ test('Channel shows a hidden subscriber count as "hidden"', async () => {
     await lookUpChannel('https://www.youtube.com/@Crumb/videos');
     for (const text of ['hidden', '9,100,000', '212', '2 May 2019', '@crumb'])
         expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test('Channel keeps a handle’s last dot, without which it is someone else’s', async () => {
+    const dotted = { ...CRUMB_CHANNEL, channelId: 'UCdotted0000000000000000', handle: '@crumb.' };
+    await launchApp('Channel', { backend: { channels: [CRUMB_CHANNEL, dotted] } });
+    await lookUpChannel('https://www.youtube.com/@crumb.');
+    expect(screen.getByText(/^@crumb/)).toHaveTextContent('@crumb.');
 });

@@ -48,6 +48,12 @@ describe('typing', () => {
         ).toEqual(['done', 'done']);
     });
 
+    test.each(['1.2M views', '1,2 Mio. Aufrufe', '120万 回視聴'])('reads "%s" as YouTube means it', async (views) => {
+        await launchApp('Calculator');
+        await type('Views', views);
+        expect(texts('revenue')).toEqual(['$1,800.00']);
+    });
+
     test('what has two readings gets its message, and stays as typed', async () => {
         await launchApp('Calculator');
         await type('Views', '1,5');
@@ -175,18 +181,25 @@ describe('editing', () => {
         expect(savedViews()).toEqual([2000, 3000]);
     });
 
-    test('keeps the saved figure in view, and stores it once however often Save is tapped', async () => {
-        await launchApp('Calculator');
-        await type('RPM', '2');
-        await saveEstimate('250000', 'Quote');
-        await open('History');
-        await tapText('Quote');
-        await type('RPM', '4');
-        await doubleTap('Save');
-        expect(texts('revenue')).toEqual(['$1,000.00']);
-        await type('RPM', '4.00');
-        await tap('Save');
-        expect(savedViews()).toEqual([250000]);
+    describe('once the change is saved', () => {
+        beforeEach(async () => {
+            await launchApp('Calculator');
+            await type('RPM', '2');
+            await saveEstimate('250000', 'Quote');
+            await open('History');
+            await tapText('Quote');
+            await type('RPM', '4');
+            await doubleTap('Save');
+        });
+
+        test('its figure stays in view', () => expect(texts('revenue')).toEqual(['$1,000.00']));
+
+        test('making it again stores no duplicate', async () => {
+            await wait(SECOND_MS);
+            await type('RPM', '4.00');
+            await tap('Save');
+            expect(savedViews()).toEqual([250000]);
+        });
     });
 
     test.each(['Cancel', 'Save'])('gives back the unsaved estimate that it interrupted, after %s', async (ending) => {

@@ -55,6 +55,15 @@ describe('offline', () => {
     });
 });
 
+test('a lookup that could not reach the backend is finished on a return to its screen', async () => {
+    const { api } = await launchApp('Tags', { backend: { failures: { video: 'unreachable' } } });
+    await extract(BREAD);
+    await open('Calculator');
+    api.failures = {};
+    await open('Tags');
+    expect(texts('tag-chip')).toEqual(BREAD.tags);
+});
+
 describe('a saved copy', () => {
     test('under 24 hours old needs no request, until Refresh', async () => {
         const { api } = await returnAfter(DAY_MS - MINUTE_MS);
@@ -152,7 +161,8 @@ describe('a saved copy', () => {
     test('is not what a fresh lookup is called when the phone’s clock is two hours fast', async () => {
         await launchApp('Tags', { backend: { stamp: { fetchedAt: ago(2 * HOUR_MS) } } });
         await extract(BREAD);
-        expect([texts('tag-chip'), screen.queryByText(/saved copy/)]).toEqual([BREAD.tags, null]);
+        expect(texts('tag-chip')).toEqual(BREAD.tags);
+        expect(screen.queryByText(/saved copy/)).not.toBeOnTheScreen();
     });
 
     test('goes after 30 days while the app stays open, from the screen too', async () => {
@@ -161,6 +171,12 @@ describe('a saved copy', () => {
         await goOffline();
         await switchApps(31 * DAY_MS);
         expect([storage.keys('cache:'), texts('tag-chip')]).toEqual([[], []]);
+    });
+
+    test('that no screen shows also goes after 30 days, with no restart', async () => {
+        await returnAfter(MINUTE_MS);
+        await switchApps(31 * DAY_MS);
+        expect([storage.keys('cache:'), texts('recent-row')]).toEqual([[], []]);
     });
 
     test('is not needed for a lookup to work', async () => {

@@ -53,9 +53,15 @@ describe('Paste', () => {
         expect(texts('tag-chip')).toEqual(Platform.OS === 'ios' ? BREAD.tags : []);
     });
 
-    test('lifts the link out of share text', async () => {
+    test.each([
+        ['in share text', `Watch this!\n${linkTo(BREAD)}?si=abc via YouTube`],
+        ['that touches other words', `これ${linkTo(BREAD)}を見て`],
+        ['with a second question mark', `https://www.youtube.com/watch?v=${BREAD.videoId}?feature=share`],
+        ['with an escaped space', `${linkTo(BREAD)}%20`],
+        ['to YouTube Kids', `https://www.youtubekids.com/watch?v=${BREAD.videoId}`],
+    ])('takes a link %s', async (_, text) => {
         await launchApp();
-        device.clipboard = `Watch this!\n${linkTo(BREAD)}?si=abc via YouTube`;
+        device.clipboard = text;
         await tap('Paste');
 
         expect(texts('tag-chip')).toEqual(BREAD.tags);

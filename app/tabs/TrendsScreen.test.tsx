@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/config/limits';
 import { REGION_FALLBACK_NOTICE } from '@/data/notices';
 import { device } from '@/testing/device';
 import { launchApp } from '@/testing/launchApp';
-import { JP_ROWS, US_ROWS, videoOf } from '@/testing/records';
+import { JP_ROWS, numbered, US_ROWS, videoOf } from '@/testing/records';
 import { storage } from '@/testing/storage';
 import {
     all,
@@ -16,6 +16,7 @@ import {
     happen,
     open,
     pickRegion,
+    submit,
     tap,
     tapText,
     texts,
@@ -93,10 +94,43 @@ test('shared tags: counted by videos and channels, with their videos and copying
     await tapText('speedrun');
     await tapText('music');
     expect(texts('tag-video').map((row) => row.split(' | ')[1])).toEqual(['Speedrun', 'Launch stream', 'World song']);
+});
 
+test('shared tags: with none to copy, Copy top tags is off and the screen says why', async () => {
+    await launchApp('Trends');
+    await tap('Shared tags');
     await choose('Length', 'Live');
-    expect(screen.getByText(/^No tag here is shared/)).toBeOnTheScreen();
     expect(control('Copy top tags')).toBeDisabled();
+    expect(screen.getByText(/^No tag here is shared/)).toBeOnTheScreen();
+});
+
+test('shared tags: a channel’s name is not copied, even when another channel uses it', async () => {
+    const US = [
+        ['own', { channelId: 'UCa', channelTitle: 'Oven Tales', tags: ['oven tales', 'bread'] }],
+        ['fan', { channelId: 'UCb', tags: ['oven tales', 'bread'] }],
+    ];
+    await launchApp('Trends', { backend: { charts: { US } } });
+    await tap('Shared tags');
+    await tap('Copy top tags');
+    expect(device.clipboard).toBe('bread');
+});
+
+test.each([
+    ['case', 'şarkı', 'ŞARKI'],
+    ['width', 'ゲーム', 'ｹﾞｰﾑ'],
+    ['a leading #', 'roblox', '#roblox'],
+])('shared tags: two that differ only by %s are one', async (_, tag, twin) => {
+    const US = [tag, twin].map((spelling) => [spelling, { channelId: spelling, tags: [spelling] }]);
+    await launchApp('Trends', { backend: { charts: { US } } });
+    await tap('Shared tags');
+    expect(texts('shared-tag-row')).toEqual([`${tag} | 2 of 2 videos · 2 channels`]);
+});
+
+test('shared tags: the bar of 1 video in 50 is nearly empty', async () => {
+    const US = [['tagged', { tags: ['rare'] }], ...numbered('bare', 49)];
+    await launchApp('Trends', { backend: { charts: { US } } });
+    await tap('Shared tags');
+    expect(within(all('shared-tag-row')[0]).getByTestId('meter-fill')).toHaveStyle({ width: '2%' });
 });
 
 test('compare: both ranks, the three counts, and each chart’s true size', async () => {
@@ -110,6 +144,31 @@ test('compare: both ranks, the three counts, and each chart’s true size', asyn
     await tap('By tag');
     await tap('Only in JP: 1');
     expect(texts('shared-tag-row')).toEqual([expect.stringContaining('ramen')]);
+});
+
+describe('compare by tag', () => {
+    beforeEach(async () => {
+        const US = [['film', { title: 'Full trailer', tags: ['trailer'] }]];
+        const DE = ['talk', ['clip', { title: 'Kurzer Trailer', tags: ['trailer'], durationSeconds: 90 }]];
+        await launchApp('Trends', { backend: { charts: { US, DE } } });
+        await tap('Compare');
+        await pickRegion('Germany', /^Compare with/);
+        await tap('By tag');
+    });
+
+    test('a tag that the length hides is not called missing from the whole chart', async () => {
+        await choose('Length', 'Longer');
+        await tap('Only in US: 1');
+        expect(screen.getByText(/and not in/)).toHaveTextContent(/not in the 1 longer video of the top 2 in Germany/);
+    });
+
+    test('a tag in both opens to each region’s videos, labelled', async () => {
+        await tapText('trailer');
+        expect(texts('tag-video')).toEqual([
+            '#1 in US | Full trailer | Crumb Kitchen',
+            '#2 in DE | Kurzer Trailer | Crumb Kitchen',
+        ]);
+    });
 });
 
 test('compare: a region that fails is an error, not an empty list', async () => {
@@ -148,6 +207,13 @@ test('regions: the Search key on an empty field picks nothing', async () => {
     await fireEvent(field('Search regions'), 'submitEditing');
     await wait();
     expect(api.calls).toEqual([['trends', 'US', undefined]]);
+});
+
+test('regions: one is found by its own name', async () => {
+    await launchApp('Trends');
+    await tap(/^Region/);
+    await submit('Search regions', '日本', /^Japan/);
+    expect(ranks()).toHaveLength(JP_ROWS.length);
 });
 
 test('compare: the second region is remembered, and its chart is renewed on a return too', async () => {

@@ -152,6 +152,37 @@ describe('/suggest and /hashtags', () => {
         expect((await backend.get('/suggest?term=baking')).body).toMatchObject({ rankingVideoIds });
     });
 
+    describe('over videos that share a title', () => {
+        function retitle(title) {
+            const retitled = (item) => ({ ...item, snippet: { ...item.snippet, title, description: '', tags: [] } });
+            rig.fake.set({
+                rewrite: (answer, { method }) =>
+                    method === 'videos' ? { ...answer, body: { items: answer.body.items.map(retitled) } } : answer,
+            });
+        }
+
+        test.each([
+            ['scraps of it', 'Hulk rescue Batman vs Iron Man vs Venom funny game show', /^vs | vs$/],
+            ['Russian stop words', 'Это быстрый хлеб для всех', /это|для|всех/],
+            ['Arabic stop words', 'هذا خبز طازج مع', /هذا|مع/],
+            ['Turkish stop words', 'Bu taze ekmek için', /bu|için/],
+        ])('suggest no %s', async (_, title, flaw) => {
+            retitle(`${title} | rye loaf`);
+            const { suggestions } = (await backend.get('/suggest?term=baking')).body;
+            expect(suggestions).toContain('rye loaf');
+            expect(suggestions.filter((phrase) => flaw.test(phrase))).toEqual([]);
+        });
+
+        test.each([
+            ['non-joiner', '#نرم\u200cافزار', '#نرمافزار'],
+            ['joiner', '#ශ්\u200dරීලංකා', '#ශ්රීලංකා'],
+        ])('read a hashtag past its %s', async (_, written, hashtag) => {
+            retitle(`Bread ${written}`);
+            const { tags } = (await backend.post('/hashtags', { keyword: 'baking', count: 5 })).body;
+            expect(tags).toContain(hashtag);
+        });
+    });
+
     test('spend no unit on an empty search', async () => {
         expect((await backend.get('/suggest?term=zzzz')).body).toMatchObject({ suggestions: [], videos: [] });
         expect((await backend.post('/hashtags', { keyword: 'zzzz', count: 50 })).body.tags).toEqual([]);
