@@ -302,12 +302,15 @@ describe('a video opened from a chart', () => {
         expect(texts('tag-chip')).toEqual(['newest']);
     });
 
-    test('does not show its tags again on Retry, once it is known not to be public', async () => {
+    test('does not show its tags again on Retry or from its row, once it is known not to be public', async () => {
         const { api } = await launchApp('Trends');
         await tapText('Speedrun');
         expect(screen.getByText('Video not found or not public')).toBeOnTheScreen();
         api.hold('video');
         await tap('Retry');
+        expect(texts('tag-chip')).toEqual([]);
+        await open('Trends');
+        await tapText('Speedrun');
         expect(texts('tag-chip')).toEqual([]);
     });
 });

@@ -201,9 +201,10 @@ test('freshness: skeleton rows first, and the dated copy when over quota or offl
     expect(ranks()).toEqual(['#1', '#2', '#3']);
 });
 
-test('regions: the Search key on an empty field picks nothing', async () => {
+test.each(['', ' ', '. .'])('regions: the Search key on %j picks nothing', async (text) => {
     const { api } = await launchApp('Trends');
     await tap(/^Region/);
+    await fireEvent.changeText(field('Search regions'), text);
     await fireEvent(field('Search regions'), 'submitEditing');
     await wait();
     expect(api.calls).toEqual([['trends', 'US', undefined]]);

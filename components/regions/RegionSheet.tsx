@@ -6,7 +6,7 @@ import Glyph from '@/components/ui/Glyph';
 import SheetOption from '@/components/ui/SheetOption';
 import Typography from '@/components/ui/Typography';
 import { regionFlag, regionName } from '@/lib/utils/regions';
-import { regionRows, type RegionRow } from '@/lib/utils/regionSearch';
+import { isRegionSearch, regionRows, type RegionRow } from '@/lib/utils/regionSearch';
 
 export interface RegionSheetProps {
     title: string;
@@ -52,7 +52,7 @@ export default function RegionSheet({ title, chosen, recent, except, onPick, onC
             enterKeyHint="search"
             value={query}
             onChangeText={setQuery}
-            onSubmitEditing={() => pick(query.trim() ? rows[0]?.code : undefined)}
+            onSubmitEditing={() => pick(isRegionSearch(query) ? rows[0]?.code : undefined)}
             leading={<Glyph name="search-outline" tone="muted" />}
         />
     );

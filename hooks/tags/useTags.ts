@@ -29,7 +29,9 @@ export function useTags(params: HomeRoutes['Tags']): Tags {
     const { sources, cache } = useToolkit();
     const { field, lookup, lookupKey } = useTypedLookup(sources.video, parseVideoLink);
     const recent = useStore(cache.videos.index);
-    const row = useStore(cache.session, ({ openedRow }) => (openedRow?.videoId === lookupKey ? openedRow : undefined));
+    const row = useStore(cache.session, ({ openedRow, goneIds }) =>
+        openedRow && openedRow.videoId === lookupKey && !goneIds?.has(lookupKey) ? openedRow : undefined,
+    );
     const [openCount, setOpenCount] = useState(0);
 
     const show = useLatestCallback((text: string) => {

@@ -19,6 +19,8 @@ export interface SessionMemory {
     clearCount: number;
     /** The list row that was last opened in Tags. */
     openedRow?: VideoPreview;
+    /** Videos that were reported as not public, though a list may still have their rows. */
+    goneIds?: ReadonlySet<string>;
     /** By keyword. */
     hashtagChoices: ReadonlyMap<string, HashtagChoices>;
 }

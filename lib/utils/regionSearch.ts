@@ -6,7 +6,11 @@ const plain = (text: string): string =>
     foldForMatching(text)
         .normalize('NFD')
         .replace(/[\p{M}.]/gu, '')
-        .replace(/\s+/g, ' ');
+        .replace(/\s+/g, ' ')
+        .trim();
+
+/** Spaces and dots alone narrow nothing. */
+export const isRegionSearch = (query: string): boolean => plain(query) !== '';
 
 const ownNames: Record<string, string> = OWN_NAMES;
 
@@ -46,7 +50,7 @@ export function regionRows(query: string, recent: readonly string[], except?: st
     const codes = searchRegions(query).map(({ code }) => code);
     const matches = rowsOf(codes);
     if (!matches.length) return [note('No other region with a chart matches that.')];
-    if (query.trim() || !rowsOf(recent).length) return matches;
+    if (isRegionSearch(query) || !rowsOf(recent).length) return matches;
     return [
         note('Recent'),
         ...rowsOf(recent),

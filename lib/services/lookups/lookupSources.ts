@@ -41,7 +41,7 @@ function videoSource(api: ResearchApi, { videos, session }: LookupCache): Lookup
         copies: {
             ...videos,
             remove(id) {
-                if (session.getState().openedRow?.videoId === id) session.setState({ openedRow: undefined });
+                session.setState(({ goneIds }) => ({ goneIds: new Set(goneIds).add(id) }));
                 return videos.remove(id);
             },
         },
